@@ -1,0 +1,32 @@
+const NON_ASCII = /[\u0080-\uffff]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+export function isAscii(text: string): boolean {
+  return !NON_ASCII.test(text);
+}
+
+/**
+ * Folds case, accents, spacing and the spellings of micro and ohm. SQLite
+ * folds only ASCII, so comparisons use keys from this function.
+ */
+export function foldText(text: string): string {
+  const folded = isAscii(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .replace(COMBINING_MARKS, '')
+        .toLowerCase()
+        .replaceAll('\u03bc', 'u')
+        .replaceAll('\u03c9', 'ohm')
+        .replaceAll('\u2044', '/');
+  return folded.replace(/[\s\0]{2,}|[^\S ]|\0/g, ' ').trim();
+}
+
+/** Ignores letter case but keeps accents, which tell Portuguese words apart. */
+export function createNameKey(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}
+
+export function joinDetails(details: (string | null)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
