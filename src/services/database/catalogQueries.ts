@@ -1,0 +1,178 @@
+import {v4 as createUuid} from 'uuid';
+import {
+  DuplicateCatalogNameError,
+  RecordNotFoundError,
+} from '../../models/errors';
+import type {
+  Catalog,
+  CatalogFields,
+  CountedCatalog,
+  InventorySummary,
+} from '../../models/inventory';
+import {createNameKey} from '../../utils/text';
+import {haveSameComponentWords} from '../search/componentWords';
+import {CATALOG_COLUMNS} from './columns';
+import type {SqlExecutor} from './Database';
+import {rebuildCatalogItemKeys} from './itemKeyWrites';
+import {insertRows, updateRow} from './statements';
+
+export async function getSummary(
+  executor: SqlExecutor,
+): Promise<InventorySummary> {
+  const [summary] = await executor.execute<InventorySummary>(
+    `SELECT
+       count(*) AS catalogCount,
+       coalesce(sum(itemCount), 0) AS itemCount,
+       (SELECT count(*) FROM Item WHERE quantity <= lowStockThreshold)
+         AS lowStockCount
+     FROM Catalog`,
+  );
+  return summary;
+}
+
+export function listCatalogs(executor: SqlExecutor): Promise<CountedCatalog[]> {
+  return executor.execute(
+    `SELECT ${CATALOG_COLUMNS.join(', ')}, itemCount FROM Catalog ORDER BY sortOrder, id`,
+  );
+}
+
+/** Rejects with RecordNotFoundError if the catalog does not exist. */
+export async function getCatalogName(
+  executor: SqlExecutor,
+  catalogId: string,
+): Promise<string> {
+  const [catalog] = await executor.execute<{name: string}>(
+    'SELECT name FROM Catalog WHERE id = ?',
+    [catalogId],
+  );
+  if (!catalog) {
+    throw new RecordNotFoundError('catalog', catalogId);
+  }
+  return catalog.name;
+}
+
+async function assertNameIsFree(
+  transaction: SqlExecutor,
+  name: string,
+  catalogId: string | null,
+): Promise<void> {
+  const duplicates = await transaction.execute(
+    'SELECT id FROM Catalog WHERE nameKey = ? AND id IS NOT ?',
+    [createNameKey(name), catalogId],
+  );
+  if (duplicates.length > 0) {
+    throw new DuplicateCatalogNameError(name);
+  }
+}
+
+export function insertCatalogs(
+  transaction: SqlExecutor,
+  catalogs: Catalog[],
+): Promise<void> {
+  const rows = catalogs.map(catalog => ({
+    ...catalog,
+    nameKey: createNameKey(catalog.name),
+  }));
+  return insertRows(
+    transaction,
+    'Catalog',
+    [...CATALOG_COLUMNS, 'nameKey'],
+    rows,
+  );
+}
+
+export async function createCatalog(
+  transaction: SqlExecutor,
+  {name, locationLabel}: CatalogFields,
+): Promise<CountedCatalog> {
+  await assertNameIsFree(transaction, name, null);
+  const [{sortOrder}] = await transaction.execute<{sortOrder: number}>(
+    'SELECT coalesce(max(sortOrder) + 1, 0) AS sortOrder FROM Catalog',
+  );
+  const now = new Date().toISOString();
+  const catalog = {
+    id: createUuid(),
+    name,
+    locationLabel,
+    sortOrder,
+    createdAt: now,
+    updatedAt: now,
+    itemCount: 0,
+  };
+  await insertCatalogs(transaction, [catalog]);
+  return catalog;
+}
+
+/** A catalog's name can say what kind of component its items are. */
+async function reclassifyItems(
+  transaction: SqlExecutor,
+  catalogId: string,
+  newCatalogName: string,
+): Promise<void> {
+  const currentName = await getCatalogName(transaction, catalogId);
+  if (!haveSameComponentWords(currentName, newCatalogName)) {
+    await rebuildCatalogItemKeys(transaction, catalogId, newCatalogName);
+  }
+}
+
+export async function updateCatalog(
+  transaction: SqlExecutor,
+  catalogId: string,
+  fields: CatalogFields,
+): Promise<void> {
+  await assertNameIsFree(transaction, fields.name, catalogId);
+  await reclassifyItems(transaction, catalogId, fields.name);
+  await updateRow(
+    transaction,
+    'Catalog',
+    catalogId,
+    ['name', 'locationLabel', 'nameKey', 'updatedAt'],
+    {
+      ...fields,
+      nameKey: createNameKey(fields.name),
+      updatedAt: new Date().toISOString(),
+    },
+  );
+}
+
+export async function reorderCatalogs(
+  transaction: SqlExecutor,
+  catalogIds: string[],
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE Catalog SET sortOrder = entry.key
+     FROM json_each(?) AS entry WHERE Catalog.id = entry.value`,
+    [JSON.stringify(catalogIds)],
+  );
+}
+
+export async function deleteCatalog(
+  transaction: SqlExecutor,
+  catalogId: string,
+  targetCatalogId: string | null,
+): Promise<string[]> {
+  if (targetCatalogId === catalogId) {
+    throw new RangeError(
+      `targetCatalogId must differ from catalogId, received ${catalogId} for both`,
+    );
+  }
+  if (targetCatalogId !== null) {
+    const targetName = await getCatalogName(transaction, targetCatalogId);
+    await reclassifyItems(transaction, catalogId, targetName);
+    await transaction.execute(
+      'UPDATE Item SET catalogId = ?, updatedAt = ? WHERE catalogId = ?',
+      [targetCatalogId, new Date().toISOString(), catalogId],
+    );
+  }
+
+  const photos = await transaction.execute<{fileUri: string}>(
+    `SELECT fileUri FROM ItemPhoto
+     WHERE itemId IN (SELECT id FROM Item WHERE catalogId = ?)`,
+    [catalogId],
+  );
+  await transaction.execute('DELETE FROM Item WHERE catalogId = ?', [
+    catalogId,
+  ]);
+  await transaction.execute('DELETE FROM Catalog WHERE id = ?', [catalogId]);
+  return photos.map(photo => photo.fileUri);
+}

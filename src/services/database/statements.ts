@@ -1,0 +1,64 @@
+import type {SqlValue} from '../../platform/adapters';
+import {splitIntoChunks} from '../../utils/collections';
+import type {SqlExecutor} from './Database';
+
+/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+export const ROWS_PER_BATCH = 500;
+
+export function createPlaceholders(count: number): string {
+  return new Array(count).fill('?').join(', ');
+}
+
+export async function insertRows<Column extends string>(
+  executor: SqlExecutor,
+  table: string,
+  columns: readonly Column[],
+  rows: readonly Record<Column, SqlValue>[],
+): Promise<void> {
+  const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
+  for (const batch of splitIntoChunks(rows, ROWS_PER_BATCH)) {
+    await executor.execute(
+      `INSERT INTO ${table} (${columns.join(', ')})
+       VALUES ${batch.map(() => rowPlaceholders).join(', ')}`,
+      batch.flatMap(row => columns.map(column => row[column])),
+    );
+  }
+}
+
+export async function updateRow<Column extends string>(
+  executor: SqlExecutor,
+  table: string,
+  id: string,
+  columns: readonly Column[],
+  row: Record<Column, SqlValue>,
+): Promise<void> {
+  const assignments = columns.map(column => `${column} = ?`).join(', ');
+  await executor.execute(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [
+    ...columns.map(column => row[column]),
+    id,
+  ]);
+}
+
+/** Passes all rows of `table` to `handleRows`, in batches and in insertion order. */
+export async function scanTable<Row>(
+  executor: SqlExecutor,
+  table: string,
+  columns: readonly string[],
+  handleRows: (rows: Row[]) => Promise<void>,
+): Promise<void> {
+  let lastRowId = 0;
+  for (;;) {
+    const rows = await executor.execute<Row & {scanRowId?: number}>(
+      `SELECT rowid AS scanRowId, ${columns.join(', ')} FROM ${table}
+       WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`,
+      [lastRowId],
+    );
+    const batchEndRowId = rows.at(-1)?.scanRowId;
+    if (batchEndRowId === undefined) {
+      return;
+    }
+    lastRowId = batchEndRowId;
+    rows.forEach(row => delete row.scanRowId);
+    await handleRows(rows);
+  }
+}

@@ -1,0 +1,51 @@
+import {findValues} from '../../calculators/findValues';
+import type {ItemFields} from '../../models/inventory';
+import type {SqlValue} from '../../platform/adapters';
+import {foldText} from '../../utils/text';
+import {identifyComponent} from './identifyComponent';
+import {createSortKey} from './sortKey';
+import {createValueKeys} from './valueKeys';
+
+/** Increment when createItemKeys changes its output; stored keys are then rebuilt. */
+export const ITEM_KEY_VERSION = 1;
+
+export const ITEM_KEY_COLUMNS = [
+  'codeKey',
+  'codeSortKey',
+  'descriptionSortKey',
+  'valueKeys',
+  'searchText',
+  'componentUnit',
+  'componentValue',
+] as const;
+
+type ItemKeys = Record<(typeof ITEM_KEY_COLUMNS)[number], SqlValue>;
+
+/** Derives the columns that search, sorting and the in-stock hints read. */
+export function createItemKeys(
+  item: ItemFields,
+  catalogName: string,
+): ItemKeys {
+  const {partCode, description, storageLocation, notes} = item;
+  const codeTokens = findValues(partCode);
+  const descriptionTokens = findValues(description);
+  const tokens = [...codeTokens, ...descriptionTokens];
+  const component = identifyComponent({
+    partCode,
+    description,
+    catalogName,
+    tokens,
+  });
+
+  return {
+    codeKey: foldText(partCode),
+    codeSortKey: createSortKey(partCode, codeTokens),
+    descriptionSortKey: createSortKey(description, descriptionTokens),
+    valueKeys: [...new Set(tokens.flatMap(createValueKeys))].join(''),
+    searchText: foldText(
+      `${partCode} ${description} ${storageLocation ?? ''} ${notes}`,
+    ),
+    componentUnit: component?.unit ?? null,
+    componentValue: component?.value ?? null,
+  };
+}
