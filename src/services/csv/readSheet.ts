@@ -1,0 +1,55 @@
+import {LIMITS} from '../../models/limits';
+import type {
+  ImportOptions,
+  Sheet,
+  TextEncoding,
+} from '../../models/spreadsheet';
+import type {FileSystem} from '../../platform/adapters';
+import {scaleProgress, type ProgressReporter} from '../../utils/progress';
+import {decodeSpreadsheet, readSpreadsheetBytes} from './decodeSpreadsheet';
+import {getHeaders, guessColumns} from './guessColumns';
+import {parseSheet} from './parseSheet';
+
+/** Rejects with SpreadsheetFileError if the file is not a usable table. */
+export async function readSheet(
+  fileSystem: FileSystem,
+  path: string,
+  encoding: TextEncoding,
+  reportProgress: ProgressReporter,
+): Promise<Sheet> {
+  const bytes = await readSpreadsheetBytes(
+    fileSystem,
+    path,
+    scaleProgress(reportProgress, 0, 0.3),
+  );
+  return parseSheet(
+    decodeSpreadsheet(bytes, encoding),
+    scaleProgress(reportProgress, 0.3, 1),
+  );
+}
+
+/** Returns the file's name without its extension, within the limit for catalogs. */
+export function suggestCatalogName(fileName: string): string {
+  const baseName = fileName.replace(/(.)\.\w+$/, '$1');
+  return (
+    baseName
+      .slice(0, LIMITS.catalogNameLength)
+      .replace(/[\ud800-\udbff]$/, '')
+      .trim() || 'CSV'
+  );
+}
+
+export function createDefaultOptions(
+  sheet: Sheet,
+  catalogName: string,
+  defaultLowStock: number | null,
+): ImportOptions {
+  return {
+    headerIndex: sheet.headerIndex,
+    columns: guessColumns(getHeaders(sheet, sheet.headerIndex)),
+    catalogName,
+    knownPartAction: 'restock',
+    addsUnmappedColumnsToNotes: false,
+    defaultLowStock,
+  };
+}
