@@ -1,0 +1,30 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type {ReactElement} from 'react';
+import {colors, type ColorName} from '../theme/colors';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the glyph is a private-use character that screen readers skip. */
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactElement {
+  return (
+    <MaterialDesignIcons
+      name={name}
+      size={size}
+      color={colors[color]}
+      aria-hidden
+    />
+  );
+}

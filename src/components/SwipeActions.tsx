@@ -1,0 +1,101 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {colors} from '../theme/colors';
+import {radii, spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+
+interface SwipeActionsProps {
+  /** The row's record, for the buttons' accessible names. */
+  name: string;
+  onEdit: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** Reveals Edit and Delete behind a row. The screen offers both visibly too. */
+export function SwipeActions({
+  name,
+  onEdit,
+  onDelete,
+  children,
+}: SwipeActionsProps): ReactElement {
+  const {t} = useTranslation();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const actions = [
+    {
+      label: t('common.edit'),
+      icon: 'pencil-outline',
+      fill: colors.accent,
+      onPress: onEdit,
+    },
+    {
+      label: t('common.delete'),
+      icon: 'trash-can-outline',
+      fill: colors.danger,
+      onPress: onDelete,
+    },
+  ] as const;
+
+  function renderActions(swipeable: SwipeableMethods): ReactElement {
+    // The container keeps its width while empty, because the swipe measures it.
+    return (
+      <View style={styles.actions}>
+        {isRevealed &&
+          actions.map(({label, icon, fill, onPress}) => (
+            <Touchable
+              key={icon}
+              label={`${label} ${name}`}
+              onPress={() => {
+                swipeable.close();
+                onPress();
+              }}
+              style={[styles.action, {backgroundColor: fill}]}>
+              <Icon name={icon} color="textOnFill" />
+              <AppText
+                variant="small"
+                color="textOnFill"
+                maxFontSizeMultiplier={1.4}>
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      renderRightActions={(_progress, _translation, swipeable) =>
+        renderActions(swipeable)
+      }>
+      <View style={isRevealed && styles.inert}>{children}</View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The end of a swipe must not count as a press on the row.
+  inert: {pointerEvents: 'none'},
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.small,
+    width: 160,
+    paddingLeft: spacing.small,
+  },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.card,
+  },
+});
