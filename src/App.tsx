@@ -52,8 +52,13 @@ function startCleanup(services: AppServices): void {
   deleteLeftoverFiles(services).catch(() => {});
 }
 
-function Startup({adapters}: AppProps): ReactElement | null {
-  const {t, i18n} = useTranslation();
+interface StartupProps extends AppProps {
+  /** The instance itself: useTranslation returns a copy whose language is fixed. */
+  i18n: I18n;
+}
+
+function Startup({adapters, i18n}: StartupProps): ReactElement | null {
+  const {t} = useTranslation();
   const {
     data: services,
     error,
@@ -105,7 +110,7 @@ export function App({adapters}: AppProps): ReactElement {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
-              <Startup adapters={adapters} />
+              <Startup adapters={adapters} i18n={i18n} />
             </QueryClientProvider>
           </I18nextProvider>
         </KeyboardProvider>

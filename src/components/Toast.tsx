@@ -1,7 +1,11 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useActiveToast, useSetToast} from '../context/ToastContext';
+import {
+  useActiveToast,
+  useSetToast,
+  type ActiveToast,
+} from '../context/ToastContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useLayout} from '../hooks/useLayout';
 import {useToastPosition} from '../hooks/useToastPosition';
@@ -19,6 +23,7 @@ export function Toast(): ReactElement | null {
   const toast = useActiveToast();
   const setToast = useSetToast();
   const position = useToastPosition();
+  const handledToast = useRef<ActiveToast | null>(null);
   const {gutterStyle, isNarrow} = useLayout();
   // A failed write stays until the user retries or dismisses it.
   const isPersistent = toast?.tone === 'danger' && toast.action !== undefined;
@@ -38,8 +43,12 @@ export function Toast(): ReactElement | null {
   const {tone, partCode, message, cause, action} = toast;
 
   function runAction(): void {
-    setToast(null);
-    action?.onPress();
+    // The second tap of a double tap arrives before the toast has gone.
+    if (handledToast.current !== toast) {
+      handledToast.current = toast;
+      setToast(null);
+      action?.onPress();
+    }
   }
 
   return (

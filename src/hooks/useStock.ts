@@ -16,6 +16,7 @@ export function useItemQuantity(item: Item): number {
   const {data} = useQuery<AdjustedQuantities, Error, number | null>({
     queryKey: QUERY_KEYS.adjustedQuantities,
     queryFn: skipToken,
+    initialData: {},
     gcTime: Infinity,
     select: quantities => quantities[item.id] ?? null,
   });

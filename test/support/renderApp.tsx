@@ -1,4 +1,3 @@
-import {notifyManager} from '@tanstack/react-query';
 import {
   act,
   fireEvent,
@@ -9,8 +8,10 @@ import {
 import {App} from '../../src/App';
 import {createServices, putTemporaryFile} from './factories';
 
-// Queries resolve outside the test's calls, so React must be told of them.
-notifyManager.setNotifyFunction(notify => act(notify));
+// The whole app runs on real timers, so queries and lists update outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 /** Starts the real app on the adapters of `services`, and waits for Home. */
 export async function renderApp(services) {
@@ -28,8 +29,8 @@ export async function restartApp(services) {
 
 /** Lets pending reads and writes finish and render. */
 export async function flushUpdates() {
-  for (let round = 0; round < 3; round++) {
-    await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+  for (let round = 0; round < 10; round++) {
+    await new Promise(resolve => setTimeout(resolve, 0));
   }
 }
 
