@@ -1,16 +1,12 @@
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-export function isAscii(text: string): boolean {
-  return !NON_ASCII.test(text);
-}
-
 /**
  * Folds case, accents, spacing and the spellings of micro and ohm. SQLite
  * folds only ASCII, so comparisons use keys from this function.
  */
 export function foldText(text: string): string {
-  const folded = isAscii(text)
+  const folded = !NON_ASCII.test(text)
     ? text.toLowerCase()
     : text
         .normalize('NFKD')

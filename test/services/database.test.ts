@@ -39,7 +39,7 @@ test('a failed migration succeeds on the next attempt', async () => {
 test('rebuilds the search keys of another key version', async () => {
   const services = await createServices();
   await createItem(services.repository, {partCode: 'R-4K7'});
-  await services.database.execute("UPDATE Item SET valueKeys = ''");
+  await services.database.execute("UPDATE Item SET valueKeys = '[]'");
   await services.database.execute('UPDATE ItemKeyVersion SET version = 0');
 
   const {repository} = await openServices(services);

@@ -122,6 +122,15 @@ test('finds an edited item by its new text only', async () => {
   ]);
 });
 
+test("a new item does not inherit a deleted item's values", async () => {
+  const {id} = await createItem(repository, {partCode: '1k'});
+  await repository.deleteItem(id);
+
+  await createItem(repository, {partCode: 'NE555'});
+
+  expect(await searchCodes('1k')).toEqual([]);
+});
+
 test.each([
   [['50mΩ', '2R2', '220R', '4k7', '10k', '1M']],
   [['R-470R', 'R-1K', 'R-4K7', 'R-10K']],

@@ -1,7 +1,6 @@
 import {latin1fromString} from '@exodus/bytes/single-byte.js';
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {BACKUP_LIMITS, BackupFileError} from '../../models/backup';
-import {isAscii} from '../../utils/text';
 
 /**
  * A member of the top-level object. An array arrives as one entry of type
@@ -86,13 +85,14 @@ function findValueEnd(text: string, start: number): number {
   return index;
 }
 
+/** Returns undefined, which no JSON text yields, if `bytes` is not valid. */
 function parseJson(bytes: string): unknown {
+  // Native, and so several times faster than a regular expression.
+  const isAscii = new TextEncoder().encode(bytes).length === bytes.length;
   try {
-    return JSON.parse(
-      isAscii(bytes) ? bytes : utf8toString(latin1fromString(bytes)),
-    );
+    return JSON.parse(isAscii ? bytes : utf8toString(latin1fromString(bytes)));
   } catch {
-    throw new BackupFileError({code: 'invalidJson'});
+    return undefined;
   }
 }
 
@@ -107,6 +107,8 @@ export class RecordSplitter {
   private state: State = 'start';
   private key = '';
   private unconsumedLength = 0;
+  /** Before this position, elements are read one by one. */
+  private nextRunPosition = 0;
 
   push(bytes: string): JsonEntry[] {
     this.buffer += bytes;
@@ -136,11 +138,15 @@ export class RecordSplitter {
       this.state === 'start' && this.buffer.startsWith(UTF8_BYTE_ORDER_MARK);
     this.position = hasMark ? UTF8_BYTE_ORDER_MARK.length : 0;
 
+    this.nextRunPosition = 0;
+
     let hasProgressed = true;
     while (hasProgressed) {
       hasProgressed =
         this.skipWhitespace() &&
-        (this.consumePunctuation(entries) || this.consumeValue(entries));
+        (this.consumePunctuation(entries) ||
+          this.consumeElementRun(entries) ||
+          this.consumeValue(entries));
     }
 
     this.buffer = this.buffer.slice(this.position);
@@ -171,12 +177,39 @@ export class RecordSplitter {
     return true;
   }
 
+  private isAtElement(): boolean {
+    return this.state === 'firstElement' || this.state === 'element';
+  }
+
+  /**
+   * Parses many records in one call, by guessing that the last brace before
+   * the next bracket ends one. JSON.parse accepts only a correct guess.
+   */
+  private consumeElementRun(entries: JsonEntry[]): boolean {
+    const {buffer, position, key} = this;
+    if (!this.isAtElement() || position < this.nextRunPosition) {
+      return false;
+    }
+    const bracketIndex = buffer.indexOf(']', position);
+    this.nextRunPosition = bracketIndex === -1 ? buffer.length : bracketIndex;
+    const candidate = buffer.slice(position, this.nextRunPosition);
+    const run = candidate.slice(0, candidate.lastIndexOf('}') + 1);
+    const elements = run === '' ? undefined : parseJson(`[${run}]`);
+    if (!Array.isArray(elements)) {
+      return false;
+    }
+    entries.push({type: 'elements', key, elements});
+    this.position += run.length;
+    this.state = 'afterElement';
+    return true;
+  }
+
   /** Returns false if the value continues beyond the buffer. */
   private consumeValue(entries: JsonEntry[]): boolean {
     const {buffer, position, state, key} = this;
     const isKey =
       (state === 'firstKey' || state === 'key') && buffer[position] === '"';
-    const isElement = state === 'firstElement' || state === 'element';
+    const isElement = this.isAtElement();
     if (!isKey && !isElement && state !== 'value') {
       throw new BackupFileError({
         code: state === 'start' ? 'notBackup' : 'invalidJson',
@@ -188,18 +221,16 @@ export class RecordSplitter {
       return false;
     }
     const value = parseJson(buffer.slice(position, end));
+    if (value === undefined) {
+      throw new BackupFileError({code: 'invalidJson'});
+    }
     this.position = end;
 
     if (isKey) {
       this.key = value as string;
       this.state = 'colon';
     } else if (isElement) {
-      const lastEntry = entries.at(-1);
-      if (lastEntry?.type === 'elements') {
-        lastEntry.elements.push(value);
-      } else {
-        entries.push({type: 'elements', key, elements: [value]});
-      }
+      entries.push({type: 'elements', key, elements: [value]});
       this.state = 'afterElement';
     } else {
       entries.push({type: 'value', key, value});

@@ -1,9 +1,22 @@
 import {BACKUP_LIMITS, BackupFileError} from '../../models/backup';
 import type {FileSystem} from '../../platform/adapters';
+import {splitIntoChunks} from '../../utils/collections';
 import type {ProgressReporter} from '../../utils/progress';
 import {RecordSplitter, type JsonEntry} from './RecordSplitter';
 
-const CHUNK_BYTES = 96 * 1024;
+const CHUNK_BYTES = 768 * 1024;
+/** Few enough for the screen to update between entries. */
+const ELEMENTS_PER_ENTRY = 200;
+
+function splitLargeEntry(entry: JsonEntry): JsonEntry[] {
+  if (entry.type !== 'elements') {
+    return [entry];
+  }
+  return splitIntoChunks(entry.elements, ELEMENTS_PER_ENTRY).map(elements => ({
+    ...entry,
+    elements,
+  }));
+}
 
 /** Streams the members of a backup file to `handleEntry`; resolves with its size. */
 export async function readBackupEntries(
@@ -20,20 +33,26 @@ export async function readBackupEntries(
     throw new BackupFileError({code: 'fileTooLarge'});
   }
 
+  async function handleEntries(
+    entries: JsonEntry[],
+    progress: number,
+  ): Promise<void> {
+    await reportProgress(progress);
+    for (const entry of entries.flatMap(splitLargeEntry)) {
+      await handleEntry(entry);
+      await reportProgress(progress);
+    }
+  }
+
   const splitter = new RecordSplitter();
   for (let position = 0; position < sizeBytes; position += CHUNK_BYTES) {
-    await reportProgress(position / sizeBytes);
     const base64 = await fileSystem.readBase64(
       path,
       position,
       Math.min(CHUNK_BYTES, sizeBytes - position),
     );
-    for (const entry of splitter.push(atob(base64))) {
-      await handleEntry(entry);
-    }
+    await handleEntries(splitter.push(atob(base64)), position / sizeBytes);
   }
-  for (const entry of splitter.finish()) {
-    await handleEntry(entry);
-  }
+  await handleEntries(splitter.finish(), 1);
   return sizeBytes;
 }

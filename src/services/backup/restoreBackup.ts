@@ -82,7 +82,6 @@ export async function restoreBackup(
       handleEntry,
       reportProgress,
     );
-    await reportProgress(1);
   }
 
   let previousFileUris: string[];

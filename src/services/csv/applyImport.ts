@@ -9,7 +9,7 @@ import {applyAdjustments} from '../database/stockQueries';
 import type {ImportPlan} from './planImport';
 
 /** Small enough for the screen to update between batches. */
-const PARTS_PER_BATCH = 250;
+const PARTS_PER_BATCH = 100;
 
 /** Writes the plan in one transaction; a failure or a cancellation changes nothing. */
 export function applyImport(

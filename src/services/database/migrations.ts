@@ -46,19 +46,35 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE INDEX ItemByQuantity ON Item (catalogId, quantity, codeSortKey)`,
     `CREATE INDEX ItemLowStock ON Item (catalogId, codeSortKey)
       WHERE quantity <= lowStockThreshold`,
-    `CREATE INDEX ItemCodeSearch ON Item (codeKey, codeSortKey, valueKeys)`,
-    `CREATE INDEX ItemTextSearch
-      ON Item (codeSortKey, valueKeys, searchText, codeKey)`,
+    `CREATE INDEX ItemCodeSearch ON Item (codeKey, codeSortKey)`,
+    `CREATE INDEX ItemTextSearch ON Item (codeSortKey, searchText)`,
     `CREATE INDEX ItemInStock ON Item (componentUnit, componentValue, quantity)
       WHERE componentUnit IS NOT NULL AND quantity > 0`,
 
-    `CREATE TRIGGER CountInsertedItem AFTER INSERT ON Item BEGIN
+    // One row for each entry of Item.valueKeys, which is a JSON array.
+    `CREATE TABLE ItemValue (
+      valueKey TEXT NOT NULL,
+      itemSequence INTEGER NOT NULL,
+      PRIMARY KEY (valueKey, itemSequence)
+    ) STRICT, WITHOUT ROWID`,
+
+    `CREATE TRIGGER ItemInserted AFTER INSERT ON Item BEGIN
       UPDATE Catalog SET itemCount = itemCount + 1 WHERE id = NEW.catalogId;
+      INSERT INTO ItemValue
+        SELECT value, NEW.sequence FROM json_each(NEW.valueKeys);
     END`,
-    `CREATE TRIGGER CountDeletedItem AFTER DELETE ON Item BEGIN
+    `CREATE TRIGGER ItemDeleted AFTER DELETE ON Item BEGIN
       UPDATE Catalog SET itemCount = itemCount - 1 WHERE id = OLD.catalogId;
+      DELETE FROM ItemValue WHERE itemSequence = OLD.sequence
+        AND valueKey IN (SELECT value FROM json_each(OLD.valueKeys));
     END`,
-    `CREATE TRIGGER CountMovedItem AFTER UPDATE OF catalogId ON Item BEGIN
+    `CREATE TRIGGER ItemValuesChanged AFTER UPDATE OF valueKeys ON Item BEGIN
+      DELETE FROM ItemValue WHERE itemSequence = OLD.sequence
+        AND valueKey IN (SELECT value FROM json_each(OLD.valueKeys));
+      INSERT INTO ItemValue
+        SELECT value, NEW.sequence FROM json_each(NEW.valueKeys);
+    END`,
+    `CREATE TRIGGER ItemMoved AFTER UPDATE OF catalogId ON Item BEGIN
       UPDATE Catalog SET itemCount = itemCount - 1 WHERE id = OLD.catalogId;
       UPDATE Catalog SET itemCount = itemCount + 1 WHERE id = NEW.catalogId;
     END`,

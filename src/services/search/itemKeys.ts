@@ -41,7 +41,7 @@ export function createItemKeys(
     codeKey: foldText(partCode),
     codeSortKey: createSortKey(partCode, codeTokens),
     descriptionSortKey: createSortKey(description, descriptionTokens),
-    valueKeys: [...new Set(tokens.flatMap(createValueKeys))].join(''),
+    valueKeys: JSON.stringify([...new Set(tokens.flatMap(createValueKeys))]),
     searchText: foldText(
       `${partCode} ${description} ${storageLocation ?? ''} ${notes}`,
     ),
