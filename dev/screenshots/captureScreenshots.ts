@@ -6,7 +6,7 @@ import {chromium, type Browser} from '@playwright/test';
 import {LANGUAGES} from '../../src/models/settings';
 import {AppDriver} from '../browser/AppDriver';
 import {getChromiumOptions} from '../browser/chromium';
-import {startPreview} from '../browser/startPreview';
+import {startBuiltPreview} from '../browser/startPreview';
 import {openScene, type Scene} from './scene';
 import {SCENES} from './scenes';
 
@@ -76,7 +76,7 @@ async function captureScreenshots(): Promise<void> {
       configuration,
     })),
   );
-  const preview = await startPreview();
+  const preview = await startBuiltPreview();
   const browser = await chromium.launch(getChromiumOptions());
 
   // The workers share one iterator, so each job runs once.

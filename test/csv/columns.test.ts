@@ -18,6 +18,8 @@ test.each([
     {partCode: 3, description: 4, quantity: null},
   ],
   ['Reference, Quantity, Value', {partCode: 2, description: 2}],
+  ['Part,Qty', {partCode: 0, description: null}],
+  ['Part,Value', {partCode: 1}],
   ['Name,Value', {partCode: 0, description: 1}],
   [
     'Supplied QTY,Qty,Comment,Description,LibRef',

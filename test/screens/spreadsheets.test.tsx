@@ -5,7 +5,7 @@ import {
   exportTables,
   readFileText,
 } from '../support/factories';
-import {failNextStatement} from '../support/faults';
+import {failNextStatement, interceptCalls} from '../support/faults';
 import {
   chooseFile,
   findControl,
@@ -115,6 +115,19 @@ test('a failed import changes nothing, and Retry imports once', async () => {
     ['NE555', 14],
     ['SS34', 50],
   ]);
+});
+
+test('Cancel during the import changes nothing', async () => {
+  await openPreview(ORDER);
+  let resumeCalls;
+  const pause = new Promise(resolve => (resumeCalls = resolve));
+  interceptCalls(services, () => pause);
+
+  await press('Import 2 rows', 'Cancel');
+  resumeCalls();
+
+  expect(await findControl('Import 2 rows')).toBeOnTheScreen();
+  expect(await listItems('partCode', 'quantity')).toEqual([['NE555', 4]]);
 });
 
 test('an import from a catalog adds to it and shows the new counts', async () => {

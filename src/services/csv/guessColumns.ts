@@ -14,7 +14,12 @@ export function getDataRows(
 
 /** The columns that can supply a part code, best first. */
 export function findPartCodeColumns(headers: string[]): number[] {
-  const roles: ColumnRole[] = ['partNumber', 'name', 'distributorNumber'];
+  const roles: ColumnRole[] = [
+    'partNumber',
+    'name',
+    'distributorNumber',
+    'part',
+  ];
   return roles.flatMap(role => findColumns(headers, role));
 }
 

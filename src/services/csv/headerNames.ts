@@ -52,6 +52,8 @@ const HEADER_NAMES = {
     'SPN',
     'SKU',
   ],
+  // Some BOMs put the reference designator here, so it ranks below all others.
+  part: ['Part'],
   description: [
     'Description',
     'Desc.',

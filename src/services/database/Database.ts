@@ -21,8 +21,8 @@ export class Database implements SqlExecutor {
     operation: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result> {
     return this.enqueue(async () => {
+      await this.driver.execute('BEGIN');
       try {
-        await this.driver.execute('BEGIN');
         const result = await operation(this.driver);
         await this.driver.execute('COMMIT');
         return result;

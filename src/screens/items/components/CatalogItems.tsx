@@ -111,6 +111,7 @@ export function CatalogItems({
             query.hasNextPage && !query.isFetching && query.fetchNextPage()
           }
           windowSize={7}
+          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={header}
           ListFooterComponent={FloatingButtonSpacer}
           contentContainerStyle={[scrollContentStyle, styles.list]}

@@ -1,7 +1,6 @@
 import {keepPreviousData, useQueryClient} from '@tanstack/react-query';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {DocumentCard} from '../../../components/DocumentCard';
@@ -29,7 +28,6 @@ import {
   createDefaultOptions,
   suggestCatalogName,
 } from '../../../services/csv/readSheet';
-import {spacing} from '../../../theme/metrics';
 import {joinDetails} from '../../../utils/text';
 import {ColumnPicker} from './ColumnPicker';
 import {ImportChoices} from './ImportChoices';
@@ -110,16 +108,25 @@ export function ImportPreview({
     plan ? t('spreadsheet.pieceCount', {count: plan.pieceCount}) : null,
   ]);
 
-  function renderFooter(): ReactElement {
-    if (importing.isPending) {
-      return (
+  if (importing.isPending) {
+    return (
+      <ScrollContent>
+        <DocumentCard
+          name={file.name}
+          summary={fileSummary}
+          pick={selection.pick}
+          disabled
+        />
         <ProgressCard
           label={t('spreadsheet.importing')}
           progress={importing.progress}
           onCancel={importing.cancel}
         />
-      );
-    }
+      </ScrollContent>
+    );
+  }
+
+  function renderFooter(): ReactElement {
     if (planQuery.isFetching && planProgress > 0) {
       return (
         <ProgressCard
@@ -148,42 +155,29 @@ export function ImportPreview({
 
   return (
     <ScrollContent footer={renderFooter()}>
-      <View
-        aria-hidden={importing.isPending}
-        style={[styles.content, importing.isPending && styles.locked]}>
-        <DocumentCard
-          name={file.name}
-          summary={fileSummary}
-          pick={selection.pick}
+      <DocumentCard
+        name={file.name}
+        summary={fileSummary}
+        pick={selection.pick}
+      />
+      {plan && <PlanFigures plan={plan} />}
+      {!hasPartCodeColumn && (
+        <Notice
+          tone="accent"
+          title={t('spreadsheet.chooseColumnsTitle')}
+          message={t('spreadsheet.chooseColumnsMessage')}
         />
-        {plan && <PlanFigures plan={plan} />}
-        {!hasPartCodeColumn && (
-          <Notice
-            tone="accent"
-            title={t('spreadsheet.chooseColumnsTitle')}
-            message={t('spreadsheet.chooseColumnsMessage')}
-          />
-        )}
-        <SectionTitle title={t('spreadsheet.columns')} />
-        <ColumnPicker
-          sheet={sheet}
-          options={options}
-          onChange={updateOptions}
-        />
-        <ImportChoices
-          sheet={sheet}
-          options={options}
-          catalogs={catalogs}
-          suggestedName={suggestedName}
-          onChange={updateOptions}
-        />
-        {encodingField}
-      </View>
+      )}
+      <SectionTitle title={t('spreadsheet.columns')} />
+      <ColumnPicker sheet={sheet} options={options} onChange={updateOptions} />
+      <ImportChoices
+        sheet={sheet}
+        options={options}
+        catalogs={catalogs}
+        suggestedName={suggestedName}
+        onChange={updateOptions}
+      />
+      {encodingField}
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.gap},
-  locked: {opacity: 0.4, pointerEvents: 'none'},
-});
