@@ -1,12 +1,12 @@
 import {createStore, type UseStore} from 'idb-keyval';
 import type {PlatformAdapters} from '../../src/platform/adapters';
 import {openServices} from '../../src/services/openServices';
-import {seedPreview} from '../sample/seedPreview';
+import {isGeneratedDataSet, seedPreview} from '../sample/seedPreview';
 import {BrowserFileSystem} from './BrowserFileSystem';
 import {createDocumentPicker, createImagePicker} from './browserPickers';
 import {createShareSheet} from './browserShareSheet';
 import {injectFaults} from './injectFaults';
-import {openPersistentDriver} from './openPersistentDriver';
+import {openBrowserDriver} from './openBrowserDriver';
 
 /** Each data set has its own storage, so samples never mix with real entries. */
 function openStore(
@@ -31,8 +31,8 @@ export async function createBrowserAdapters(
   document.documentElement.lang = language;
 
   const fileSystem = await BrowserFileSystem.open(openStore(dataSet, 'files'));
-  const {driver, isNew} = await openPersistentDriver(
-    openStore(dataSet, 'database'),
+  const {driver, isNew} = await openBrowserDriver(
+    isGeneratedDataSet(dataSet) ? null : openStore(dataSet, 'database'),
   );
   const adapters: PlatformAdapters = {
     openSqlDriver: async () => driver,

@@ -5,9 +5,11 @@ import {AppRegistry} from 'react-native';
 import {App} from '../../src/App';
 import {createBrowserAdapters} from './createBrowserAdapters';
 import {simulateFontScale} from './simulateFontScale';
+import {suppressClickAfterDrag} from './suppressClickAfterDrag';
 
 const parameters = new URLSearchParams(location.search);
 const adapters = await createBrowserAdapters(parameters);
+suppressClickAfterDrag();
 if (parameters.has('fontScale')) {
   simulateFontScale(Number(parameters.get('fontScale')));
 }

@@ -70,12 +70,17 @@ async function seedCatalogs(
   }
 }
 
+/** These are too large to store after every commit, so each load generates them. */
+export function isGeneratedDataSet(dataSet: string | null): boolean {
+  return /^\d+$/.test(dataSet ?? '');
+}
+
 /** `dataSet` is empty for the bench inventory, `longest`, or a number of items. */
 export function seedPreview(
   services: Services,
   dataSet: string,
 ): Promise<void> {
-  if (/^\d+$/.test(dataSet)) {
+  if (isGeneratedDataSet(dataSet)) {
     return seedGeneratedInventory(
       services.database,
       Number(dataSet),

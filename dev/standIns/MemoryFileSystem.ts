@@ -10,6 +10,31 @@ function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
+const growableBuffers = new WeakMap<ArrayBuffer, Uint8Array>();
+
+/** Doubles the capacity when it runs out, so that many appends take linear time. */
+function appendBytes(
+  existing: Uint8Array<ArrayBuffer>,
+  added: Uint8Array,
+): Uint8Array<ArrayBuffer> {
+  const length = existing.length + added.length;
+  const hasRoom =
+    growableBuffers.get(existing.buffer) === existing &&
+    length <= existing.buffer.byteLength;
+  const bytes = new Uint8Array(
+    hasRoom ? existing.buffer : new ArrayBuffer(length + existing.length),
+    0,
+    length,
+  );
+  if (!hasRoom) {
+    bytes.set(existing);
+  }
+  bytes.set(added, existing.length);
+  // Only the newest view may grow, because a copied file shares the buffer.
+  growableBuffers.set(bytes.buffer, bytes);
+  return bytes;
+}
+
 /** Rejects whatever either phone platform would: see the FileSystem interface. */
 export class MemoryFileSystem implements FileSystem {
   readonly dataDirectory: string;
@@ -76,10 +101,7 @@ export class MemoryFileSystem implements FileSystem {
 
   async appendBase64(path: string, base64: string): Promise<void> {
     const existing = this.files.get(path)?.bytes ?? new Uint8Array();
-    const added = fromBase64(base64);
-    const bytes = new Uint8Array(existing.length + added.length);
-    bytes.set(existing);
-    bytes.set(added, existing.length);
+    const bytes = appendBytes(existing, fromBase64(base64));
     await this.writeFile(path, {bytes, modifiedAt: new Date()});
   }
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {colors, type ColorName} from '../theme/colors';
 import {typography, type TextVariant} from '../theme/typography';
 
@@ -20,14 +20,18 @@ export function AppText({
     <Text
       {...props}
       style={[
-        typography[variant],
+        styles.text,
+        variantStyles[variant],
         {color: colors[color], textAlign: align},
-        shrinkable,
         style,
       ]}
     />
   );
 }
 
-/** Lets text wrap inside a row instead of pushing its neighbors out. */
-const shrinkable: TextStyle = {flexShrink: 1, minWidth: 0};
+const variantStyles = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  // Lets text wrap inside a row instead of pushing its neighbors out.
+  text: {flexShrink: 1, minWidth: 0},
+});

@@ -28,7 +28,7 @@ export function EmptyState({
       <View style={styles.topSpace} />
       <IconTile icon={icon} color={iconColor} size={88} />
       <View style={styles.text}>
-        <AppText variant="title" role="heading" align="center">
+        <AppText variant="title" role="heading" aria-level={1} align="center">
           {title}
         </AppText>
         {message ? (

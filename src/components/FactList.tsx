@@ -17,7 +17,9 @@ export function FactList({
           <AppText variant="strong" color="secondaryText">
             {label}
           </AppText>
-          <AppText variant="figure">{value}</AppText>
+          <AppText variant="figure" align="right" style={styles.value}>
+            {value}
+          </AppText>
         </View>
       ))}
     </RowGroup>
@@ -25,6 +27,7 @@ export function FactList({
 }
 
 const styles = StyleSheet.create({
+  value: {flexGrow: 1},
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -42,7 +42,7 @@ export function Field({
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <AppText variant="label" color="accent">
+        <AppText variant="label" color="accent" style={styles.label}>
           {label}
         </AppText>
         {counter ? (
@@ -59,6 +59,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
+  label: {flex: 1},
   labelRow: {
     flexDirection: 'row',
     justifyContent: 'space-between',

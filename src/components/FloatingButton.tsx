@@ -22,7 +22,7 @@ export function FloatingButton({
   const toast = useToastPosition();
   const bottom =
     toast?.edge === 'bottom'
-      ? toast.offset + toast.height
+      ? toast.offset + toast.height + spacing.gap
       : insets.bottom + spacing.gutter;
 
   return (

@@ -46,10 +46,7 @@ export function OptionList<Value>({
               <View style={styles.text}>
                 <AppText variant="heading">{option.label}</AppText>
                 {option.detail ? (
-                  <AppText
-                    variant="caption"
-                    color="secondaryText"
-                    numberOfLines={2}>
+                  <AppText variant="caption" color="secondaryText">
                     {option.detail}
                   </AppText>
                 ) : null}

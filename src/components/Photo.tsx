@@ -53,7 +53,11 @@ export function Photo({
         color="accent"
         size={hasCaption ? 40 : 22}
       />
-      {hasCaption && <AppText variant="caption">{t('photos.missing')}</AppText>}
+      {hasCaption && (
+        <AppText variant="caption" align="center">
+          {t('photos.missing')}
+        </AppText>
+      )}
     </View>
   );
 }

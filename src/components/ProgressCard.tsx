@@ -27,7 +27,9 @@ export function ProgressCard({
   return (
     <PaddedCard style={styles.card}>
       <View style={styles.labelRow}>
-        <AppText variant="heading">{label}</AppText>
+        <AppText variant="heading" style={styles.label}>
+          {label}
+        </AppText>
         <AppText
           variant="figure"
           color="secondaryText">{`${percent}%`}</AppText>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.gap,
   },
+  label: {flex: 1},
   track: {
     height: 8,
     borderRadius: 4,

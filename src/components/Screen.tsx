@@ -12,6 +12,8 @@ import {IconButton} from './IconButton';
 /** The header stays on screen, so its text grows less than the content's. */
 export const HEADER_MAX_FONT_SCALE = 1.2;
 
+const LONG_TITLE_LENGTH = 28;
+
 interface ScreenFrameProps {
   header: ReactNode;
   children: ReactNode;
@@ -62,13 +64,15 @@ export function Screen({
   action,
   children,
 }: ScreenProps): ReactElement {
+  const userTitleVariant =
+    title.length > LONG_TITLE_LENGTH ? 'strong' : 'title';
   const header = (
     <>
       <BackButton />
       <View style={styles.title}>
         <AppText
           role="heading"
-          variant={isUserTitle ? 'title' : 'header'}
+          variant={isUserTitle ? userTitleVariant : 'header'}
           align="center"
           maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           testID="header-title"

@@ -77,14 +77,12 @@ export function SwipeActions({
       renderRightActions={(_progress, _translation, swipeable) =>
         renderActions(swipeable)
       }>
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // The end of a swipe must not count as a press on the row.
-  inert: {pointerEvents: 'none'},
   actions: {
     flexDirection: 'row',
     gap: spacing.small,

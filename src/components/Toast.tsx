@@ -2,9 +2,9 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  useActiveToast,
   useSetToast,
-  type ActiveToast,
+  useToastState,
+  type ShownToast,
 } from '../context/ToastContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useLayout} from '../hooks/useLayout';
@@ -20,10 +20,10 @@ const TOAST_DURATION_MS = 4000;
 
 export function Toast(): ReactElement | null {
   const {t} = useTranslation();
-  const toast = useActiveToast();
+  const {toast, setHeight} = useToastState();
   const setToast = useSetToast();
   const position = useToastPosition();
-  const handledToast = useRef<ActiveToast | null>(null);
+  const handledToast = useRef<ShownToast | null>(null);
   const {gutterStyle, isNarrow} = useLayout();
   // A failed write stays until the user retries or dismisses it.
   const isPersistent = toast?.tone === 'danger' && toast.action !== undefined;
@@ -54,7 +54,10 @@ export function Toast(): ReactElement | null {
   return (
     <View
       style={[styles.anchor, gutterStyle, {[position.edge]: position.offset}]}>
-      <View role="status" style={styles.toast}>
+      <View
+        role="status"
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        style={styles.toast}>
         <View style={[styles.statusEdge, {backgroundColor: colors[tone]}]} />
         {!isPersistent && !(isNarrow && action) && (
           <IconTile

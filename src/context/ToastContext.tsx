@@ -17,29 +17,41 @@ export interface ToastContent {
   action?: {label: string; onPress: () => void};
 }
 
-export interface ActiveToast extends ToastContent {
+export interface ShownToast extends ToastContent {
   /** Where the user last pressed, so that the toast can stay clear of it. */
   pressY: number;
+}
+
+interface ToastState {
+  toast: ShownToast | null;
+  /** The toast's height as last laid out. */
+  height: number;
+  setHeight: (height: number) => void;
 }
 
 /** Replaces the current toast; null hides it. */
 type SetToast = (content: ToastContent | null) => void;
 
 // Two contexts, so that showing a toast does not re-render the rows that can.
-const ActiveToastContext = createContext<ActiveToast | null>(null);
+const ToastStateContext = createContext<ToastState>({
+  toast: null,
+  height: 0,
+  setHeight: () => {},
+});
 const SetToastContext = createContext<SetToast>(() => {});
 
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
-  const [activeToast, setActiveToast] = useState<ActiveToast | null>(null);
+  const [toast, setShownToast] = useState<ShownToast | null>(null);
+  const [height, setHeight] = useState(0);
   const pressY = useRef(0);
   const setToast = useCallback<SetToast>(
-    content => setActiveToast(content && {...content, pressY: pressY.current}),
+    content => setShownToast(content && {...content, pressY: pressY.current}),
     [],
   );
 
   return (
     <SetToastContext value={setToast}>
-      <ActiveToastContext value={activeToast}>
+      <ToastStateContext value={{toast, height, setHeight}}>
         <View
           style={styles.root}
           onStartShouldSetResponderCapture={event => {
@@ -48,13 +60,13 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
           }}>
           {children}
         </View>
-      </ActiveToastContext>
+      </ToastStateContext>
     </SetToastContext>
   );
 }
 
-export function useActiveToast(): ActiveToast | null {
-  return useContext(ActiveToastContext);
+export function useToastState(): ToastState {
+  return useContext(ToastStateContext);
 }
 
 export function useSetToast(): SetToast {

@@ -3,13 +3,12 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {useActiveToast} from '../context/ToastContext';
-import {spacing} from '../theme/metrics';
-import {useLayout} from './useLayout';
+import {useToastState} from '../context/ToastContext';
+import {sizes, spacing} from '../theme/metrics';
 
 const HEADER_HEIGHT = 68;
-/** A toast with its margin, in unscaled dp. */
-const TOAST_HEIGHT = 84;
+/** The floating button moves up above the toast, and must not cover the press either. */
+const CLEARANCE = sizes.floatingButton + sizes.touchTarget;
 
 interface ToastPosition {
   edge: 'top' | 'bottom';
@@ -19,10 +18,9 @@ interface ToastPosition {
 
 /** Puts the toast at the bottom, unless it would cover what was just pressed. */
 export function useToastPosition(): ToastPosition | null {
-  const toast = useActiveToast();
+  const {toast, height} = useToastState();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const {fontScale} = useLayout();
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
@@ -30,13 +28,11 @@ export function useToastPosition(): ToastPosition | null {
     return null;
   }
 
-  const height = TOAST_HEIGHT * fontScale;
+  const topOffset = insets.top + HEADER_HEIGHT;
   const bottomOffset = Math.max(keyboardHeight, insets.bottom) + spacing.gutter;
-  // Twice the height, because the floating button moves up above the toast.
-  const isPressCovered =
-    toast.pressY > frame.height - bottomOffset - 2 * height &&
-    toast.pressY > frame.height / 3;
-  return isPressCovered
-    ? {edge: 'top', offset: insets.top + HEADER_HEIGHT, height}
+  const distanceToTop = toast.pressY - topOffset - height;
+  const distanceToBottom = frame.height - bottomOffset - height - toast.pressY;
+  return distanceToBottom < CLEARANCE && distanceToBottom < distanceToTop
+    ? {edge: 'top', offset: topOffset, height}
     : {edge: 'bottom', offset: bottomOffset, height};
 }

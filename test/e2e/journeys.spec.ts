@@ -120,6 +120,7 @@ test('swiping a row reveals Edit', async ({app, page}) => {
   await app.press('Catalogs,', 'Analog ICs');
 
   await app.drag(app.findControl('NE555P'), -110, 0);
+  await expect(page.getByRole('heading', {name: 'Analog ICs'})).toBeVisible();
   await app.press('Edit NE555P');
 
   await expect(app.findField('Part code')).toHaveValue('NE555P');

@@ -13,7 +13,9 @@ import {radii, sizes, spacing} from '../../../theme/metrics';
 import {CURRENT_ICONS, formatGauge} from './gaugeText';
 
 /** In unscaled dp. With larger text, the table scrolls sideways. */
-const MIN_TABLE_WIDTH = 288;
+const MIN_TABLE_WIDTH = 312;
+/** On the narrowest phones, the table takes this much of each gutter. */
+const MAX_OVERHANG = 12;
 
 function ColumnTitle({
   title,
@@ -124,7 +126,11 @@ interface GaugeTableProps {
 export function GaugeTable({rows, onOpen}: GaugeTableProps): ReactElement {
   const {t} = useTranslation();
   const {contentWidth, fontScale, scrollContentStyle} = useLayout();
-  const rowWidth = {width: Math.max(contentWidth, MIN_TABLE_WIDTH * fontScale)};
+  const width = Math.max(contentWidth, MIN_TABLE_WIDTH * fontScale);
+  const rowWidth = {
+    width,
+    marginHorizontal: -Math.min((width - contentWidth) / 2, MAX_OVERHANG),
+  };
 
   return (
     <ScrollView horizontal bounces={false} keyboardShouldPersistTaps="handled">
@@ -186,9 +192,9 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.card,
   },
   cell: {alignItems: 'flex-end'},
-  gauge: {width: '14%'},
+  gauge: {width: '13%'},
   diameter: {width: '20%'},
   area: {width: '20%'},
-  chassis: {width: '18%'},
+  chassis: {width: '19%'},
   transmission: {width: '28%'},
 });

@@ -3,7 +3,7 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {ChipGroup} from '../../../components/Choices';
+import {ChipGroup, SegmentedControl} from '../../../components/Choices';
 import {EmptyState} from '../../../components/EmptyState';
 import {
   FloatingButton,
@@ -34,7 +34,8 @@ export function CatalogItems({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {scrollContentStyle} = useLayout();
+  const {isNarrow, scrollContentStyle} = useLayout();
+  const SortControl = isNarrow ? SegmentedControl : ChipGroup;
   const [sort, setSort] = useState<ItemSort>('partCode');
   const [itemToDelete, setItemToDelete] = useState<ListedItem | null>(null);
   const query = useCatalogItems(catalog.id, sort);
@@ -62,7 +63,7 @@ export function CatalogItems({
           t('items.count', {count: catalog.itemCount}),
         ])}
       />
-      <ChipGroup
+      <SortControl
         label={t('items.sortBy')}
         options={SORTS.map(value => ({
           value,
@@ -135,5 +136,5 @@ export function CatalogItems({
 }
 
 const styles = StyleSheet.create({
-  list: {gap: 10, paddingTop: spacing.small / 4},
+  list: {gap: spacing.gap},
 });

@@ -6,11 +6,13 @@ import {SqlJsDriver} from '../standIns/SqlJsDriver';
 
 const STORAGE_KEY = 'database';
 
-/** Opens SQLite from IndexedDB. A COMMIT resolves once its changes are stored. */
-export async function openPersistentDriver(
-  store: UseStore,
+/** With a `store`, a COMMIT resolves once IndexedDB holds its changes. */
+export async function openBrowserDriver(
+  store: UseStore | null,
 ): Promise<{driver: SqlDriver; isNew: boolean}> {
-  const storedBytes = await get<Uint8Array>(STORAGE_KEY, store);
+  const storedBytes = store
+    ? await get<Uint8Array>(STORAGE_KEY, store)
+    : undefined;
   const memoryDriver = new SqlJsDriver(
     await initSqlJs({locateFile: () => wasmUrl}),
     storedBytes,
@@ -23,7 +25,7 @@ export async function openPersistentDriver(
   ): Promise<Row[]> {
     const rows = await memoryDriver.execute<Row>(sql, parameters);
     hasChanges ||= /^\s*(INSERT|UPDATE|DELETE)/.test(sql);
-    if (sql === 'COMMIT' && hasChanges) {
+    if (store && sql === 'COMMIT' && hasChanges) {
       hasChanges = false;
       await set(STORAGE_KEY, memoryDriver.exportBytes(), store);
     }
