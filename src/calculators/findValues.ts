@@ -14,10 +14,12 @@ const WORD_CHARACTER =
 const NUMBER = '(?:\\d{1,3},\\d+|\\d+(?:\\.\\d+)?|\\.\\d+)';
 const SUFFIX = `(?:${PREFIX_PATTERN}(?:\\s?${OHM_PATTERN}|${UNIT_PATTERN})?|${UNIT_PATTERN})`;
 const RKM_CODE = `\\d+(?:${PREFIX_PATTERN}|[RrVv])\\d{1,3}${UNIT_PATTERN}?`;
+/** Joins a capacitance to its voltage: 1000uFx16V. */
+const TIMES_SIGN = `${PREFIX_PATTERN}[Ff][xX]`;
 const VALUE_TOKEN = new RegExp(
-  `(?=[\\d.])(?<!${WORD_CHARACTER}|\\d\\.)` +
+  `(?=[\\d.])(?:(?<!${WORD_CHARACTER}|\\d\\.)|(?<=${TIMES_SIGN}))` +
     `(?:\\d+/\\d+\\s?[Ww]|${RKM_CODE}|${NUMBER}\\s?${SUFFIX})` +
-    `(?!${WORD_CHARACTER})`,
+    `(?:(?!${WORD_CHARACTER})|(?<=[Ff])(?=[xX]\\d))`,
   'g',
 );
 
@@ -28,7 +30,7 @@ const NON_VALUE_TOKEN = new RegExp(
     '^\\d+[nN]\\d{2,}', // Device numbers: 2N60, 1N4148
     '^\\d+P\\d*$', // Pin and pole counts: 4P, 1P2
     '\\s[amrRfhNPUG]$', // Words and initials: 2 a 5, 10 m, 2 N-channel
-    'M\\s?OHM', // In capitals, milliohms and megohms look the same
+    'MOHM|\\sM\\sOHM', // Milliohms or megohms, whereas "1M OHM" is megohms
     'M[Ff]$', // MF stands for both microfarads and millifarads
   ].join('|'),
 );

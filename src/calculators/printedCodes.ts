@@ -9,6 +9,7 @@ export type CodeScheme =
   | 'electrolytic'
   | 'fractionalDigits'
   | 'letter'
+  | 'plainMicrofarads'
   | 'plainPicofarads'
   | 'upsideDown';
 
@@ -185,7 +186,18 @@ export function decodeCapacitorCode(text: string): CodeReading[] {
   const code = text
     .replace(/\s/g, '')
     .replace(/[\u00b5\u03bc]/, 'u')
-    .toUpperCase();
+    .toUpperCase()
+    // A voltage code comes first in 2A104J, and the F of 100nF is no tolerance.
+    .replace(/^\d[A-HJK](?=\d{3})/, '')
+    .replace(/(?<=[PNU])F/, '');
+  if (/^0?[.,]\d*[1-9]\d*$/.test(code)) {
+    return [
+      createReading(
+        scaleDecimal(code.replace(',', '.'), CAPACITOR_SEPARATOR_EXPONENTS.U),
+        'plainMicrofarads',
+      ),
+    ];
+  }
   const tolerance = CAPACITOR_TOLERANCES[code.slice(-1)] ?? null;
   return readCapacitance(tolerance ? code.slice(0, -1) : code).map(reading => ({
     ...reading,

@@ -40,6 +40,8 @@ function ChoiceGroup<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
+            // A phone's screen reader does not speak the group's own name.
+            accessibilityHint={label}
             hitSlop={{top: 4, bottom: 4}}
             onPress={() => onSelect(option.value)}
             style={[styles.option, optionStyle, isSelected && styles.selected]}>

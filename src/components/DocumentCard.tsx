@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../hooks/useWrite';
+import type {Action} from '../hooks/useAction';
 import {Card} from './Card';
 import {ListRow} from './ListRow';
 import {ErrorNotice} from './Notice';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../hooks/useWrite';
+import type {Action} from '../hooks/useAction';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import type {IconName} from './Icon';

@@ -4,11 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {useLayout} from '../hooks/useLayout';
 import {colors} from '../theme/colors';
 import {radii, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+
+const ACTION_PADDING = 40;
+const LABEL_WIDTH = 40;
 
 interface SwipeActionsProps {
   /** The row's record, for the buttons' accessible names. */
@@ -26,6 +30,7 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useLayout();
   const [isRevealed, setIsRevealed] = useState(false);
   const actions = [
     {
@@ -45,7 +50,11 @@ export function SwipeActions({
   function renderActions(swipeable: SwipeableMethods): ReactElement {
     // The container keeps its width while empty, because the swipe measures it.
     return (
-      <View style={styles.actions}>
+      <View
+        style={[
+          styles.actions,
+          {width: 2 * (ACTION_PADDING + LABEL_WIDTH * fontScale)},
+        ]}>
         {isRevealed &&
           actions.map(({label, icon, fill, onPress}) => (
             <Touchable
@@ -57,10 +66,7 @@ export function SwipeActions({
               }}
               style={[styles.action, {backgroundColor: fill}]}>
               <Icon name={icon} color="textOnFill" />
-              <AppText
-                variant="small"
-                color="textOnFill"
-                maxFontSizeMultiplier={1.4}>
+              <AppText variant="small" color="textOnFill">
                 {label}
               </AppText>
             </Touchable>
@@ -86,7 +92,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     gap: spacing.small,
-    width: 160,
+
     paddingLeft: spacing.small,
   },
   action: {

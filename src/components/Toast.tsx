@@ -17,6 +17,8 @@ import {IconTile} from './IconTile';
 import {Touchable} from './Touchable';
 
 const TOAST_DURATION_MS = 4000;
+/** In unscaled dp. With less room, the buttons go below the text. */
+const MIN_TEXT_WIDTH = 130;
 
 export function Toast(): ReactElement | null {
   const {t} = useTranslation();
@@ -24,7 +26,7 @@ export function Toast(): ReactElement | null {
   const setToast = useSetToast();
   const position = useToastPosition();
   const handledToast = useRef<ShownToast | null>(null);
-  const {gutterStyle, isNarrow} = useLayout();
+  const {fontScale, gutterStyle, isNarrow} = useLayout();
   // A failed write stays until the user retries or dismisses it.
   const isPersistent = toast?.tone === 'danger' && toast.action !== undefined;
   useAnnouncement(toast && `${toast.partCode ?? ''} ${toast.message}`);
@@ -66,7 +68,7 @@ export function Toast(): ReactElement | null {
             size={36}
           />
         )}
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           {partCode ? <AppText variant="code">{partCode}</AppText> : null}
           <AppText>{message}</AppText>
           {cause ? (
@@ -126,7 +128,7 @@ const styles = StyleSheet.create({
   text: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 130,
+
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {CancelledError} from '../models/errors';
 import {createProgressReporter, type ProgressReporter} from '../utils/progress';
-import {useAction, type Action} from './useWrite';
+import {useAction, type Action} from './useAction';
 
 export interface LongTask<Variables> extends Action<Variables> {
   progress: number;

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useServices} from '../context/ServicesContext';
 import type {PickedDocument} from '../platform/adapters';
 import {discardFiles} from '../services/files/fileOperations';
-import {useAction, type Action} from './useWrite';
+import {useAction, type Action} from './useAction';
 
 export interface DocumentSelection {
   pickedDocument: PickedDocument | null;

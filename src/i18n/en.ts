@@ -333,6 +333,7 @@ export const en = {
       electrolytic: 'On a tantalum or electrolytic part',
       fractionalDigits: 'The last digit as a fractional multiplier',
       letter: 'The letter is the decimal point',
+      plainMicrofarads: 'The value itself, in microfarads',
       plainPicofarads: 'The value itself, in picofarads',
       upsideDown: 'Read upside down',
     },
@@ -544,6 +545,7 @@ export const en = {
     promptTitle: 'Add many parts at once',
     reading: 'Reading the file',
     reasons: {
+      aboveHeader: 'The row is above the header',
       ambiguousPart:
         'This code occurs more than once, and catalog, location and description do not tell which item is meant',
       ambiguousQuantity:

@@ -337,6 +337,7 @@ export const pt: typeof en = {
       electrolytic: 'Em tântalo ou eletrolítico',
       fractionalDigits: 'Último dígito como multiplicador fracionário',
       letter: 'A letra é a vírgula decimal',
+      plainMicrofarads: 'O próprio valor, em microfarads',
       plainPicofarads: 'O próprio valor, em picofarads',
       upsideDown: 'Lido de cabeça para baixo',
     },
@@ -551,6 +552,7 @@ export const pt: typeof en = {
     promptTitle: 'Adicione muitos itens de uma vez',
     reading: 'Lendo o arquivo',
     reasons: {
+      aboveHeader: 'A linha está acima do cabeçalho',
       ambiguousPart:
         'Este código se repete, e catálogo, local e descrição não indicam de qual item se trata',
       ambiguousQuantity:

@@ -59,6 +59,7 @@ export type QuantityProblem =
 
 export type SkipReason =
   | QuantityProblem
+  | 'aboveHeader'
   | 'ambiguousPart'
   | 'catalogNameTooLong'
   | 'extraCells'

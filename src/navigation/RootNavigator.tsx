@@ -41,7 +41,13 @@ export function RootNavigator({onReady}: {onReady: () => void}): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} onReady={onReady}>
       <Stack.Navigator
-        screenOptions={{headerShown: false, title: 'Stockohm', animation}}>
+        screenOptions={{
+          headerShown: false,
+          title: 'Stockohm',
+          animation,
+          // From iOS 26, swiping back anywhere would compete with rows and photos.
+          fullScreenGestureEnabled: false,
+        }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="CatalogList" component={CatalogListScreen} />
         <Stack.Screen name="CatalogForm" component={CatalogFormScreen} />

@@ -154,10 +154,18 @@ describe('printed codes', () => {
     );
   });
 
+  test('the F of a unit is not read as a tolerance', () => {
+    expect(decodeCapacitorCode('100nF')).toMatchObject([
+      {value: 1e-7, tolerance: null},
+    ]);
+  });
+
   test.each([
     ['470', [47e-12, 470e-12]],
     ['108', [0.1e-12, 0.001]],
     ['4n7', [4.7e-9]],
+    ['2A104J', [1e-7]],
+    ['.01', [1e-8]],
   ])('the capacitor marking %s reads as %j', (code, expected) => {
     expect(decodeCapacitorCode(code).map(reading => reading.value)).toEqual(
       expected,

@@ -68,6 +68,48 @@ test.each([
   expect(result.skippedRows).toMatchObject([{lineNumber: 6, reason}]);
 });
 
+test('a placeholder is not a part code', async () => {
+  expect(
+    getPartCodes(await importCsv(services, 'MPN,Value\n~,1k\nN/A,10k')),
+  ).toEqual(['1k', '10k']);
+});
+
+test('an unused Value column keeps different parts apart', async () => {
+  const {items} = await importCsv(
+    services,
+    'Name,Value,Description\nResistor,10k,1/4W\nResistor,1k,1000 ohm',
+  );
+
+  expect(items.map(item => item.description)).toEqual(['1/4W 10k', '1000 ohm']);
+});
+
+test('the header of a second table does not hide the first', async () => {
+  const result = await importCsv(
+    services,
+    'Code,Qty\nA,5\n\nCode,Description,Qty\nB,10k,100',
+  );
+
+  expect(getPartCodes(result)).toEqual(['A']);
+  expect(result.skippedRows.map(row => row.lineNumber)).toEqual([4, 5]);
+});
+
+test('a data row with known names is not taken for the header', async () => {
+  const result = await importCsv(services, 'A,1,Box,IC\nB,3,Drawer,Component', {
+    columns: {partCode: 0},
+  });
+
+  expect(getPartCodes(result)).toEqual(['A', 'B']);
+});
+
+test('lists a part that stands above the header', async () => {
+  const {skippedRows} = await importCsv(
+    services,
+    'Lab stock\nA,5\nCode,Qty\nB,1',
+  );
+
+  expect(skippedRows).toMatchObject([{lineNumber: 2, reason: 'aboveHeader'}]);
+});
+
 test('moves a long description and location into the notes whole', async () => {
   const [description, location] = ['d'.repeat(201), 'l'.repeat(81)];
 

@@ -125,6 +125,8 @@ describe.each(['en', 'pt'])('importing an export in %s', language => {
         lowStockThreshold: 0,
         catalog: '=Pots',
       },
+      'Total',
+      'N/A',
       ...createNumberedCodes(60),
     ]);
 

@@ -41,6 +41,15 @@ test.each([
   },
 );
 
+test('milliohms do not match megohms', async () => {
+  await createItem(repository, {partCode: 'R-1MΩ'});
+
+  expect(await planCsv(services, 'Code,Qty\nR-1mΩ,5')).toMatchObject({
+    newRowCount: 1,
+    knownRowCount: 0,
+  });
+});
+
 test('a blank quantity never overwrites a known count', async () => {
   await createItem(repository, {partCode: 'A', initialQuantity: 4});
 
@@ -114,6 +123,7 @@ describe('a code that occurs twice in the inventory', () => {
     'Code,Qty\nA,5',
     'Code,Qty,Location\nA,5,L3',
     'Code,Qty,Location,Description\nA,5,L1,Blue',
+    'Code,Qty,Location,Description\nA,5,L1,Green',
   ])('is listed and not guessed for %j', async content => {
     const {items, skippedRows} = await importCsv(services, content);
 

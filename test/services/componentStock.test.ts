@@ -29,6 +29,7 @@ test.each([
   ['Parts', 'A1', 'CAP CER 0.1UF 50V X7R', 'F', 1e-7],
   ['Parts', '100n', '', 'F', 1e-7],
   ['Capacitors', '104K', '100nF', 'F', 1e-7],
+  ['Inductors', '4R7', 'Power inductor', 'H', 4.7e-6],
   ['Indutores', '100u', '', 'H', 1e-4],
   ['Parts', 'A1', 'Inductor 10uH 50mΩ', 'H', 1e-5],
 ])(
@@ -52,6 +53,9 @@ test.each([
   ['Resistors', 'YC164', 'Array 4 x 10kΩ'],
   ['Resistors', 'KIT', '10Ω to 1MΩ'],
   ['Capacitors', '104K', ''],
+  ['Inductors', '4R7', ''],
+  ['Parts', '16M', 'XTAL'],
+  ['Resistors', 'GL5528', 'Photoresistor 10k'],
   ['Resistors and capacitors', 'EEU', '470uF 50mΩ ESR'],
 ])(
   'in %s, %s "%s" is not offered as a resistor',

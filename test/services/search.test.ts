@@ -48,6 +48,7 @@ describe.each(['partCode', 'description'])('values in the %s', field => {
     [['10k 1/4W', '10R 4W'], '0.25W', ['10k 1/4W']],
     [['1 mΩ', '1 MΩ'], '1m', ['1 mΩ', '1 MΩ']],
     [['0.1uF 0603', '0.1uF 0805'], '100nF 0603', ['0.1uF 0603']],
+    [['0.1uF', '1uF'], '(100nF)', ['0.1uF']],
     [['0.1uF', '0.1uH'], '100nH', ['0.1uH']],
     [['3V3 LDO', '5V LDO'], '3.3 V', ['3V3 LDO']],
   ])('among %j, "%s" finds exactly %j', async (texts, query, expected) => {

@@ -1,6 +1,6 @@
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, type TextInput} from 'react-native';
+import {Platform, Pressable, StyleSheet, type TextInput} from 'react-native';
 import {applyPrefixKey} from '../../calculators/applyPrefixKey';
 import {
   MAX_INPUT_VALUE,
@@ -62,6 +62,17 @@ export function InputBlock({
   const shownText = resultText ?? text;
   useAnnouncement(resultText ? `${name}: ${resultText}` : null);
 
+  function handleFocus(): void {
+    activatePrefixKeys();
+    setIsFocused(true);
+    // iOS ignores selectTextOnFocus after a tap, and typing must replace a result.
+    if (result && Platform.OS === 'ios') {
+      requestAnimationFrame(() =>
+        inputRef.current?.setSelection(0, shownText.length),
+      );
+    }
+  }
+
   return (
     <Pressable
       accessible={false}
@@ -91,10 +102,7 @@ export function InputBlock({
             activatePrefixKeys();
             onChangeText(newText);
           }}
-          onFocus={() => {
-            activatePrefixKeys();
-            setIsFocused(true);
-          }}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={[
             styles.input,

@@ -13,7 +13,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useCatalogs, useSummary} from '../../hooks/inventoryQueries';
 import {useFormat} from '../../hooks/useFormat';
 import {useLongTask} from '../../hooks/useLongTask';
-import {useAction} from '../../hooks/useWrite';
+import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../models/routes';
 import {CSV_MIME_TYPE, exportCsv} from '../../services/csv/exportCsv';
 

@@ -1,3 +1,4 @@
+import {findValues} from '../../calculators/findValues';
 import {LIMITS} from '../../models/limits';
 import type {
   ImportOptions,
@@ -6,14 +7,14 @@ import type {
   SkippedRow,
   SkipReason,
 } from '../../models/spreadsheet';
+import {joinDetails} from '../../utils/text';
 import {catalogSchema} from '../../validations/catalogSchema';
 import {itemSchema} from '../../validations/itemSchema';
-import {unescapeCell} from './cellEscaping';
+import {PLACEHOLDER, TOTAL_LABEL, unescapeCell} from './cellEscaping';
 import {findPartCodeColumns, getHeaders} from './guessColumns';
 import {findColumns} from './headerNames';
 import {parseQuantity} from './parseQuantity';
 
-const TOTAL_LABEL = /^(?:grand |sub[- ]?)?total(?: geral)?:?$/i;
 const textFieldsSchema = itemSchema.pick({
   partCode: true,
   description: true,
@@ -50,6 +51,10 @@ function readLine(cells: string[], column: number | null): string {
   return text.includes('\n') ? text.replace(/\s*\n\s*/g, ' ') : text;
 }
 
+function listValues(text: string): number[] {
+  return findValues(text).flatMap(token => token.values);
+}
+
 function shortenDescription(description: string): string {
   // The cut must not separate a surrogate pair.
   return `${description.slice(0, LIMITS.descriptionLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
@@ -83,17 +88,20 @@ export class RowReader {
 
   readRow({lineNumber, cells}: SheetRow): PartRow | SkippedRow {
     const {columns, catalogName, defaultLowStock} = this.options;
-    const skipRow = (
-      reason: SkipReason,
-      text = cells.filter(Boolean).join(' · '),
-    ) => ({lineNumber, reason, text});
+    const skipRow = (reason: SkipReason, text = joinDetails(cells)) => ({
+      lineNumber,
+      reason,
+      text,
+    });
 
-    const codeColumn = this.partCodeColumns.find(index => cells[index]);
+    const codeColumn = this.partCodeColumns.find(
+      index => cells[index] && !PLACEHOLDER.test(cells[index]),
+    );
     if (codeColumn === undefined) {
       return skipRow('missingPartCode');
     }
     const partCode = readLine(cells, codeColumn);
-    const structureProblem = this.findStructureProblem(cells, partCode);
+    const structureProblem = this.findStructureProblem(cells, codeColumn);
     if (structureProblem) {
       return skipRow(structureProblem);
     }
@@ -119,10 +127,14 @@ export class RowReader {
       return skipRow('catalogNameTooLong', catalogCell);
     }
 
-    const {hasTextMovedToNotes, ...text} = this.readTextFields(cells);
+    const {hasTextMovedToNotes, ...text} = this.readTextFields(
+      cells,
+      codeColumn,
+    );
     const {data, error} = textFieldsSchema.safeParse({partCode, ...text});
     if (error) {
       const [{path, message}] = error.issues;
+      // Decoding has refused unstorable text, so only ="" is left: an empty code.
       if (message !== 'tooLong') {
         return skipRow('missingPartCode');
       }
@@ -146,9 +158,9 @@ export class RowReader {
 
   private findStructureProblem(
     cells: string[],
-    partCode: string,
+    codeColumn: number,
   ): SkipReason | null {
-    if (TOTAL_LABEL.test(partCode)) {
+    if (TOTAL_LABEL.test(cells[codeColumn])) {
       return 'totalRow';
     }
     if (
@@ -163,9 +175,28 @@ export class RowReader {
       : null;
   }
 
-  private readTextFields(cells: string[]) {
+  /** Adds the value from a Value column that is otherwise unused, since it tells parts apart. */
+  private readDescription(cells: string[], codeColumn: number): string {
     const {columns} = this.options;
     const description = readLine(cells, columns.description);
+    const valueColumns = this.nameColumns.filter(
+      index => index !== codeColumn && !Object.values(columns).includes(index),
+    );
+    if (columns.description === null || valueColumns.length === 0) {
+      return description;
+    }
+    const describedValues = listValues(description);
+    const valueCells = valueColumns
+      .map(index => readLine(cells, index))
+      .filter(cell =>
+        listValues(cell).some(value => !describedValues.includes(value)),
+      );
+    return [description, ...valueCells].join(' ').trim();
+  }
+
+  private readTextFields(cells: string[], codeColumn: number) {
+    const {columns} = this.options;
+    const description = this.readDescription(cells, codeColumn);
     const location = readLine(cells, columns.storageLocation);
     const isDescriptionTooLong = description.length > LIMITS.descriptionLength;
     const isLocationTooLong = location.length > LIMITS.locationLength;

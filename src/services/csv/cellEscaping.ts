@@ -1,10 +1,21 @@
+const TOTAL_PATTERN = '(?:grand |sub[- ]?)?total(?: geral)?:?$';
+const PLACEHOLDER_PATTERN = '(?:[~?-]|n/a)$';
+const FORMULA_PATTERN = '[=+\\-@\\t\\r]';
+/** What a spreadsheet would turn into another number or a date: 0395, 1E5, 3-12. */
+const NUMBER_LIKE_PATTERN = '(?![1-9]\\d{0,10}$)\\d[\\d.,/:e%+-]*$';
+
+/** Cells that are not part codes. */
+export const TOTAL_LABEL = new RegExp(`^${TOTAL_PATTERN}`, 'i');
+export const PLACEHOLDER = new RegExp(`^${PLACEHOLDER_PATTERN}`, 'i');
+
 /**
- * Text that a spreadsheet would run as a formula or turn into a different
- * number or a date (0395, 1E5, 3-12). Export puts an apostrophe before it.
- * Text that already has that form gets one more, so that import can undo it.
+ * Export puts an apostrophe before text that a spreadsheet or an import would
+ * misread. Text that already has one gets another, so that import can undo it.
  */
-export const TEXT_NEEDING_ESCAPE =
-  /^'*(?:[=+\-@\t\r]|(?![1-9]\d{0,10}$)\d[\d.,/:e%+-]*$)/i;
+export const TEXT_NEEDING_ESCAPE = new RegExp(
+  `^'*(?:${FORMULA_PATTERN}|${NUMBER_LIKE_PATTERN}|${TOTAL_PATTERN}|${PLACEHOLDER_PATTERN})`,
+  'i',
+);
 
 /** How distributors keep a part number as text: ="0395016006". */
 const TEXT_FORMULA = /^="([^"]*)"$/;

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import type {SheetRow} from '../../models/spreadsheet';
 import {groupBy} from '../../utils/collections';
 import {countKnownHeaders} from './headerNames';
 
@@ -20,16 +21,52 @@ function countFilledCells(cells: string[]): number {
   return cells.filter(cell => cell.trim() !== '').length;
 }
 
+function isDataRow(cells: string[]): boolean {
+  // With three known names, a number is the name of a column, such as a price break.
+  return (
+    cells.some(cell => /^\s*\d{1,3}\s*$/.test(cell)) &&
+    countKnownHeaders(cells) < 3
+  );
+}
+
+/** Returns the rows above the header that look like parts and not like a title. */
+export function findDataAboveHeader(
+  rows: SheetRow[],
+  headerIndex: number | null,
+): SheetRow[] {
+  if (headerIndex === null) {
+    return [];
+  }
+  const minCellCount = Math.max(
+    countFilledCells(rows[headerIndex].cells) - 1,
+    2,
+  );
+  return rows
+    .slice(0, headerIndex)
+    .filter(
+      ({cells}) =>
+        countFilledCells(cells) >= minCellCount &&
+        cells.some(cell => /^\d+$/.test(cell)),
+    );
+}
+
 /** Returns the index of the header among non-blank `rows`, or null. */
 export function findHeaderIndex(rows: string[][]): number | null {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const scores = sampleRows.map(countKnownHeaders);
+  // Data can hold known names too, such as the location "Drawer".
+  const scores = sampleRows.map(cells =>
+    isDataRow(cells) ? 0 : countKnownHeaders(cells),
+  );
   const bestScore = Math.max(0, ...scores);
   if (bestScore >= 2) {
-    return scores.indexOf(bestScore);
+    // The first header counts, even if a second table has a longer one.
+    return scores.findIndex(
+      (score, index) =>
+        score === bestScore ||
+        (score >= 2 && score === countFilledCells(sampleRows[index])),
+    );
   }
-  // One known name could be a title or data, such as the location "Drawer".
-  // It marks a header only in the table's first row, and without numbers.
+  // One known name could be a title, so it counts only in the table's first row.
   const firstIndex = Math.max(
     sampleRows.findIndex(cells => countFilledCells(cells) > 1),
     0,

@@ -1,3 +1,5 @@
+import {findValues} from '../../calculators/findValues';
+import {getPrefixExponent} from '../../calculators/parseValue';
 import type {ListedItem} from '../../models/inventory';
 import {groupBy} from '../../utils/collections';
 import {createNameKey, foldText} from '../../utils/text';
@@ -15,18 +17,27 @@ type Described = Pick<
 
 export type PartMatch = ListedItem | 'new' | 'ambiguous';
 
+/** Ignores case, except where that would turn megohms into milliohms. */
+export function createMatchKey(text: string): string {
+  const hasMegaValue =
+    text.includes('M') &&
+    findValues(text).some(token => token.exponent === getPrefixExponent('M'));
+  return foldText(text) + (hasMegaValue ? '\nmega' : '');
+}
+
 function readTraits({
   catalogName,
   partCode,
   description,
   storageLocation,
 }: Described): Traits {
-  const descriptionKey = foldText(description);
+  const descriptionKey = createMatchKey(description);
   return {
     catalog: createNameKey(catalogName),
     location: foldText(storageLocation ?? ''),
     // A Name column supplies both fields, and then the description says nothing.
-    description: descriptionKey === foldText(partCode) ? '' : descriptionKey,
+    description:
+      descriptionKey === createMatchKey(partCode) ? '' : descriptionKey,
   };
 }
 
@@ -63,8 +74,12 @@ function createSelector<Candidate extends {traits: Traits}>(
   };
 }
 
-function haveConflict(first: Traits, second: Traits): boolean {
-  return TRAITS.some(
+function haveConflict(
+  first: Traits,
+  second: Traits,
+  names: readonly Trait[],
+): boolean {
+  return names.some(
     name =>
       first[name] !== '' && second[name] !== '' && first[name] !== second[name],
   );
@@ -101,7 +116,12 @@ export function matchKnownParts(
       : selectByCode;
     const part = selectPart?.(traits);
     matches.set(row, selectPart ? 'ambiguous' : 'new');
-    return part ? [{row, traits, part}] : [];
+    // A shared drawer or catalog does not outweigh a different description.
+    const isContradicted =
+      part &&
+      items.length > 1 &&
+      haveConflict(traits, part.traits, ['description']);
+    return part && !isContradicted ? [{row, traits, part}] : [];
   });
 
   // Of several rows that select one item, only the closest gets it.
@@ -113,7 +133,10 @@ export function matchKnownParts(
     for (const claim of partClaims) {
       if (claim === closestClaim) {
         matches.set(claim.row, part.item);
-      } else if (closestClaim && haveConflict(claim.traits, part.traits)) {
+      } else if (
+        closestClaim &&
+        haveConflict(claim.traits, part.traits, TRAITS)
+      ) {
         matches.set(claim.row, 'new');
       }
     }

@@ -9,12 +9,14 @@ import type {
 } from '../../models/spreadsheet';
 import {groupBy, splitIntoChunks} from '../../utils/collections';
 import {scaleProgress, type ProgressReporter} from '../../utils/progress';
-import {foldText} from '../../utils/text';
+import {foldText, joinDetails} from '../../utils/text';
 import type {SqlExecutor} from '../database/Database';
 import {listItemsByCodeKeys} from '../database/itemReads';
 import {ROWS_PER_BATCH} from '../database/statements';
+import {findDataAboveHeader} from './detectLayout';
 import {getDataRows} from './guessColumns';
 import {
+  createMatchKey,
   findUnimportedTraits,
   matchKnownParts,
   type PartMatch,
@@ -135,7 +137,13 @@ export async function planImport(
   const plan: ImportPlan = {
     newParts: [],
     adjustments: [],
-    skippedRows: [],
+    skippedRows: findDataAboveHeader(sheet.rows, options.headerIndex).map(
+      ({lineNumber, cells}) => ({
+        lineNumber,
+        reason: 'aboveHeader',
+        text: joinDetails(cells),
+      }),
+    ),
     newRowCount: 0,
     knownRowCount: 0,
     pieceCount: 0,
@@ -150,7 +158,7 @@ export async function planImport(
   );
   const unimportedTraits = findUnimportedTraits(options.columns);
   const chunks = splitIntoChunks(
-    [...groupBy(rows, row => foldText(row.fields.partCode))],
+    [...groupBy(rows, row => createMatchKey(row.fields.partCode))],
     ROWS_PER_BATCH,
   );
 
@@ -158,11 +166,11 @@ export async function planImport(
     await scaleProgress(reportProgress, 0.6, 1)(chunkIndex / chunks.length);
     const items = await listItemsByCodeKeys(
       executor,
-      codeGroups.map(([codeKey]) => codeKey),
+      codeGroups.map(([, [row]]) => foldText(row.fields.partCode)),
     );
-    const itemsByCode = groupBy(items, item => foldText(item.partCode));
-    for (const [codeKey, codeRows] of codeGroups) {
-      const codeItems = itemsByCode.get(codeKey);
+    const itemsByCode = groupBy(items, item => createMatchKey(item.partCode));
+    for (const [matchKey, codeRows] of codeGroups) {
+      const codeItems = itemsByCode.get(matchKey);
       const matches =
         codeItems && matchKnownParts(codeRows, codeItems, unimportedTraits);
       for (const row of codeRows) {

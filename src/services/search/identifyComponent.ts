@@ -1,4 +1,5 @@
 import type {ValueToken} from '../../calculators/findValues';
+import {parseValue} from '../../calculators/parseValue';
 import {
   COMPONENT_UNITS,
   type ComponentUnit,
@@ -23,23 +24,24 @@ interface ComponentText {
   tokens: ValueToken[];
 }
 
-/** Returns the unit if the code is only a value, such as 10k or R-10K. */
-function readCodeUnits(
-  {partCode, tokens: [token]}: ComponentText,
-  namedUnits: ComponentUnit[],
-): ComponentUnit[] {
+/** Returns the kind that a code of only a value stands for, such as 10k or R-10K. */
+function readCodeUnits({
+  partCode,
+  tokens: [token],
+}: ComponentText): ComponentUnit[] {
   if (partCode.replace(DESIGNATOR, '') !== token.text) {
     return [];
   }
   const designator = DESIGNATOR.exec(partCode)?.[1].toUpperCase();
-  if (designator) {
-    return [DESIGNATOR_UNITS[designator]];
-  }
-  // Without a unit, the named kind decides: 104K among capacitors is no resistor.
-  const canStandAlone = token.hasUnit || namedUnits.length === 0;
-  return canStandAlone
-    ? COMPONENT_UNITS.filter(unit => unit === token.units[0])
-    : [];
+  return designator
+    ? [DESIGNATOR_UNITS[designator]]
+    : COMPONENT_UNITS.filter(unit => unit === token.units[0]);
+}
+
+/** On an inductor, the code 4R7 is 4.7 µH. */
+function readInductorCode(partCode: string): number | null {
+  const code = partCode.replace(DESIGNATOR, '');
+  return /^\d+R\d+$/.test(code) ? parseValue(code, 'H') : null;
 }
 
 /** Returns the one value that the text gives in `unit`, or null for none or several. */
@@ -75,8 +77,11 @@ export function identifyComponent(text: ComponentText): ComponentValue | null {
       token => token.hasUnit && ['F', 'H'].includes(token.units[0]),
     ) || CONDITIONAL_RESISTANCE.test(description);
 
-  for (const unit of [...readCodeUnits(text, namedUnits), ...namedUnits]) {
-    const value = findNominalValue(tokens, unit);
+  // A named kind outranks the code: 104K among capacitors is no resistor.
+  for (const unit of namedUnits.length > 0 ? namedUnits : readCodeUnits(text)) {
+    const value =
+      findNominalValue(tokens, unit) ??
+      (unit === 'H' ? readInductorCode(partCode) : null);
     if (value !== null && !(unit === 'Ω' && isParasiticResistance)) {
       return {unit, value};
     }

@@ -43,9 +43,11 @@ function createValueTerm(token: ValueToken): SearchTerm {
 export function parseSearchQuery(text: string): SearchQuery {
   const tokens = findValues(text);
   const words = splitAroundValues(text, tokens).flatMap(splitWords);
-  // The R of "R-4K7" only restates that the value is a resistance.
+  // Punctuation around a value says nothing, nor does the R of "R-4K7".
   const wordTerms = words
-    .filter(word => tokens.length === 0 || !/^[rcl]?[-_,;/]$/.test(word))
+    .filter(
+      word => tokens.length === 0 || !/^(?:[rcl][-_]|[-_,;/()x])$/.test(word),
+    )
     .map(word => ({words: [word], valueKeys: []}));
   const [component = null] = tokens.flatMap(({units, values: [value]}) =>
     COMPONENT_UNITS.filter(unit => units.includes(unit)).map(unit => ({

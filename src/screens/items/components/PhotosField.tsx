@@ -7,7 +7,7 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Field} from '../../../components/Field';
 import {ErrorNotice, Notice} from '../../../components/Notice';
 import {useServices} from '../../../context/ServicesContext';
-import {useAction} from '../../../hooks/useWrite';
+import {useAction} from '../../../hooks/useAction';
 import {CameraPermissionError} from '../../../models/errors';
 import {LIMITS} from '../../../models/limits';
 import {addPhotos, type PhotoSource} from '../../../services/photos/addPhotos';

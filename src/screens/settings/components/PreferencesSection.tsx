@@ -7,7 +7,7 @@ import {OptionSheet} from '../../../components/OptionSheet';
 import {useServices} from '../../../context/ServicesContext';
 import {useAppSelector} from '../../../features/store';
 import {useFormat} from '../../../hooks/useFormat';
-import {useAction} from '../../../hooks/useWrite';
+import {useAction} from '../../../hooks/useAction';
 import {LANGUAGES, type Language} from '../../../models/settings';
 import {ThresholdSheet} from './ThresholdSheet';
 

@@ -5,7 +5,7 @@ import {ErrorNotice} from '../../../components/Notice';
 import {QuantityKeypad} from '../../../components/QuantityKeypad';
 import {Sheet} from '../../../components/Sheet';
 import {useServices} from '../../../context/ServicesContext';
-import {useAction} from '../../../hooks/useWrite';
+import {useAction} from '../../../hooks/useAction';
 import {quantityTextSchema} from '../../../validations/fields';
 
 interface ThresholdSheetProps {

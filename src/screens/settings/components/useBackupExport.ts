@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useServices} from '../../../context/ServicesContext';
 import {QUERY_KEYS, refreshQueries} from '../../../hooks/queryClient';
 import {useLongTask, type LongTask} from '../../../hooks/useLongTask';
-import {useAction, type Action} from '../../../hooks/useWrite';
+import {useAction, type Action} from '../../../hooks/useAction';
 import {
   exportBackup,
   type ExportResult,
