@@ -1,20 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {colors} from '../theme/colors';
 import {radii, sizes} from '../theme/metrics';
 import {AppText} from './AppText';
 import {IconLabel} from './IconLabel';
-
-/** The box of a text field, a picker or a key. */
-export const fieldBoxStyle: ViewStyle = {
-  minHeight: sizes.control,
-  paddingHorizontal: 14,
-  borderRadius: radii.field,
-  borderWidth: 1,
-  borderColor: colors.controlBorder,
-  backgroundColor: colors.card,
-};
 
 export function FieldError({message}: {message: string}): ReactElement {
   useAnnouncement(message);
@@ -58,6 +48,14 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
+  box: {
+    minHeight: sizes.control,
+    paddingHorizontal: 14,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+  },
   field: {gap: 6},
   label: {flex: 1},
   labelRow: {
@@ -67,3 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
   },
 });
+
+/** The box of a text field, a picker or a key. */
+export const fieldBoxStyle = styles.box;

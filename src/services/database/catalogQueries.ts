@@ -170,6 +170,12 @@ export async function deleteCatalog(
      WHERE itemId IN (SELECT id FROM Item WHERE catalogId = ?)`,
     [catalogId],
   );
+  // One ordered pass is faster than a cascade from each of many items.
+  await transaction.execute(
+    `DELETE FROM StockMovement
+     WHERE itemId IN (SELECT id FROM Item WHERE catalogId = ?)`,
+    [catalogId],
+  );
   await transaction.execute('DELETE FROM Item WHERE catalogId = ?', [
     catalogId,
   ]);
