@@ -11,12 +11,13 @@ export const QUERY_KEYS = {
 } as const;
 
 export function createQueryClient(): QueryClient {
-  // SQLite answers in milliseconds, so nothing is kept once its screen closes.
-  const options = {networkMode: 'always', retry: false, gcTime: 0} as const;
+  const options = {networkMode: 'always', retry: false} as const;
   return new QueryClient({
     defaultOptions: {
-      queries: {...options, staleTime: Infinity},
-      mutations: options,
+      // SQLite answers in milliseconds, so nothing is kept once its screen closes.
+      queries: {...options, staleTime: Infinity, gcTime: 0},
+      // Not 0, because a mutation that outlives its screen is polled at this interval.
+      mutations: {...options, gcTime: 100},
     },
   });
 }

@@ -166,6 +166,21 @@ test('a toast does not cover the button that was just pressed', async ({
   expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
 });
 
+test('a four-figure result fits its block at 360 wide', async ({app, page}) => {
+  await page.setViewportSize({width: 360, height: 740});
+  await page.goto('/');
+  await app.press('Ohm’s Law');
+  await app.fill('Electrical voltage', '1');
+  await app.fill('Electrical current', '.8888');
+
+  const field = app.findField('Power');
+
+  await expect(field).toHaveValue('888.8 mW');
+  expect(
+    await field.evaluate(input => input.scrollWidth - input.clientWidth),
+  ).toBe(0);
+});
+
 test('six Portuguese color names fit under the bands at 320 wide', async ({
   app,
   page,

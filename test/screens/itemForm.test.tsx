@@ -231,11 +231,14 @@ describe('photos', () => {
 });
 
 describe('after the system ends the app behind the camera', () => {
+  let closeCamera;
+  afterEach(() => closeCamera([]));
   beforeEach(async () => {
     stubPickedImages(services, ['first']);
     await openNewItem();
     await press('Library');
-    services.imagePicker.takePhoto = () => new Promise(() => {});
+    services.imagePicker.takePhoto = () =>
+      new Promise(resolve => (closeCamera = resolve));
     await press('Camera');
     await restartApp(services);
   });

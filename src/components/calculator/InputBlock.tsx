@@ -9,6 +9,7 @@ import {
 } from '../../calculators/readInput';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormat} from '../../hooks/useFormat';
+import {useLayout} from '../../hooks/useLayout';
 import type {Unit} from '../../models/units';
 import {typography} from '../../theme/typography';
 import {AppTextInput} from '../AppTextInput';
@@ -18,6 +19,8 @@ import {usePrefixTarget} from './CalculatorContent';
 const MAX_TEXT_LENGTH = 24;
 /** As in "888.8 mW". A text field cannot wrap, so longer text is set smaller. */
 const MAX_FULL_SIZE_LENGTH = 8;
+/** In unscaled dp: two columns in which that text fits at full size. */
+const FULL_SIZE_CONTENT_WIDTH = 350;
 
 interface InputBlockProps {
   name: string;
@@ -46,6 +49,7 @@ export function InputBlock({
 }: InputBlockProps): ReactElement {
   const {t} = useTranslation();
   const {formatValue} = useFormat();
+  const {contentWidth, fontScale} = useLayout();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const activatePrefixKeys = usePrefixTarget(prefix =>
@@ -106,6 +110,8 @@ export function InputBlock({
           onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
+            contentWidth / fontScale < FULL_SIZE_CONTENT_WIDTH &&
+              styles.compactInput,
             shownText.length > MAX_FULL_SIZE_LENGTH && styles.longInput,
           ]}
         />
@@ -116,6 +122,7 @@ export function InputBlock({
 
 const styles = StyleSheet.create({
   area: {flexGrow: 1},
+  compactInput: {fontSize: 23},
   longInput: {fontSize: 17},
   input: {
     fontFamily: typography.display.fontFamily,

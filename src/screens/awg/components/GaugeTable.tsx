@@ -196,5 +196,5 @@ const styles = StyleSheet.create({
   diameter: {width: '20%'},
   area: {width: '20%'},
   chassis: {width: '19%'},
-  transmission: {width: '28%'},
+  transmission: {width: '28%', paddingLeft: 6},
 });
