@@ -107,7 +107,7 @@ export const INVENTORY_SCENES: Scene[] = [
   }),
   defineScene('items-swipe', 'sample', async app => {
     await openCatalog(app, 'Analog ICs');
-    await app.drag(app.findControl('AMS1117'), -110, 0);
+    await app.drag(app.findControl('AMS1117'), -150, 0);
   }),
 
   defineScene('item', 'sample', app => openItem(app, 'LM358N')),

@@ -195,6 +195,6 @@ const styles = StyleSheet.create({
   gauge: {width: '13%'},
   diameter: {width: '20%'},
   area: {width: '20%'},
-  chassis: {width: '19%'},
+  chassis: {width: '19%', paddingLeft: 6},
   transmission: {width: '28%', paddingLeft: 6},
 });
