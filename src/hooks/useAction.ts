@@ -6,7 +6,6 @@ export interface Action<Variables> {
   /** Does nothing while the action runs or after its screen has closed. */
   run(variables: Variables): void;
   retry(): void;
-  reset(): void;
   isPending: boolean;
   error: Error | null;
 }
@@ -42,7 +41,6 @@ export function useAction<Variables = void, Result = void>(
   return {
     run,
     retry: () => run(mutation.variables as Variables),
-    reset: mutation.reset,
     isPending: mutation.isPending,
     error: mutation.error,
   };

@@ -26,3 +26,8 @@ export function createNameKey(name: string): string {
 export function joinDetails(details: (string | null)[]): string {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Returns at most `maxLength` UTF-16 units, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}

@@ -8,6 +8,7 @@ import {useFormat} from '../../hooks/useFormat';
 import type {ListedItem} from '../../models/inventory';
 import type {ComponentValue} from '../../models/units';
 import {sizes, spacing} from '../../theme/metrics';
+import {joinDetails} from '../../utils/text';
 import {AppText} from '../AppText';
 import {RowGroup} from '../Card';
 import {Icon} from '../Icon';
@@ -19,9 +20,7 @@ function OwnedItemRow({item}: {item: ListedItem}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {partCode, description, quantity} = item;
-  const location = [item.catalogName, item.storageLocation]
-    .filter(Boolean)
-    .join(' · ');
+  const location = joinDetails([item.catalogName, item.storageLocation]);
 
   return (
     <Touchable

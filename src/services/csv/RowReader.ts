@@ -7,7 +7,7 @@ import type {
   SkippedRow,
   SkipReason,
 } from '../../models/spreadsheet';
-import {joinDetails} from '../../utils/text';
+import {joinDetails, truncateText} from '../../utils/text';
 import {catalogSchema} from '../../validations/catalogSchema';
 import {itemSchema} from '../../validations/itemSchema';
 import {PLACEHOLDER, TOTAL_LABEL, unescapeCell} from './cellEscaping';
@@ -56,8 +56,7 @@ function listValues(text: string): number[] {
 }
 
 function shortenDescription(description: string): string {
-  // The cut must not separate a surrogate pair.
-  return `${description.slice(0, LIMITS.descriptionLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${truncateText(description, LIMITS.descriptionLength - 1)}…`;
 }
 
 /** Turns the rows of a sheet into parts, by the user's column choices. */

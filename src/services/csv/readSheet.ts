@@ -6,6 +6,7 @@ import type {
 } from '../../models/spreadsheet';
 import type {FileSystem} from '../../platform/adapters';
 import {scaleProgress, type ProgressReporter} from '../../utils/progress';
+import {truncateText} from '../../utils/text';
 import {decodeSpreadsheet, readSpreadsheetBytes} from './decodeSpreadsheet';
 import {getHeaders, guessColumns} from './guessColumns';
 import {parseSheet} from './parseSheet';
@@ -31,12 +32,7 @@ export async function readSheet(
 /** Returns the file's name without its extension, within the limit for catalogs. */
 export function suggestCatalogName(fileName: string): string {
   const baseName = fileName.replace(/(.)\.\w+$/, '$1');
-  return (
-    baseName
-      .slice(0, LIMITS.catalogNameLength)
-      .replace(/[\ud800-\udbff]$/, '')
-      .trim() || 'CSV'
-  );
+  return truncateText(baseName, LIMITS.catalogNameLength).trim() || 'CSV';
 }
 
 export function createDefaultOptions(

@@ -50,6 +50,35 @@ function createSlots(parts: Part[]): Slot[] {
   }));
 }
 
+interface PartLabelsProps {
+  part: Part;
+  x: number;
+  nameY: number;
+  valueY: number;
+}
+
+function PartLabels({part, x, nameY, valueY}: PartLabelsProps): ReactElement {
+  return (
+    <>
+      <SchematicLabel x={x} y={nameY} text={part.name} anchor="middle" />
+      <SchematicLabel
+        x={x}
+        y={valueY}
+        text={part.valueText}
+        color="text"
+        anchor="middle"
+        size={12}
+      />
+    </>
+  );
+}
+
+function Ellipsis({x, y}: {x: number; y: number}): ReactElement {
+  return (
+    <SchematicLabel x={x} y={y + 4} text="• • •" color="text" anchor="middle" />
+  );
+}
+
 function SeriesNetwork({component, slots}: NetworkProps): ReactElement {
   const halfLength = SYMBOL_LENGTH / 2;
   const segments = slots.map(({x}) => `H${x - halfLength}m${SYMBOL_LENGTH} 0`);
@@ -66,30 +95,15 @@ function SeriesNetwork({component, slots}: NetworkProps): ReactElement {
               x={x - halfLength}
               y={SERIES_Y}
             />
-            <SchematicLabel
+            <PartLabels
+              part={part}
               x={x}
-              y={SERIES_Y - 20}
-              text={part.name}
-              anchor="middle"
-            />
-            <SchematicLabel
-              x={x}
-              y={SERIES_Y + 30}
-              text={part.valueText}
-              color="text"
-              anchor="middle"
-              size={12}
+              nameY={SERIES_Y - 20}
+              valueY={SERIES_Y + 30}
             />
           </Fragment>
         ) : (
-          <SchematicLabel
-            key={x}
-            x={x}
-            y={SERIES_Y + 4}
-            text="• • •"
-            color="text"
-            anchor="middle"
-          />
+          <Ellipsis key={x} x={x} y={SERIES_Y} />
         ),
       )}
       <Terminal x={MARGIN} y={SERIES_Y} />
@@ -115,30 +129,15 @@ function ParallelNetwork({component, slots}: NetworkProps): ReactElement {
               isVertical
             />
             {x !== lastX && railYs.map(y => <Junction key={y} x={x} y={y} />)}
-            <SchematicLabel
+            <PartLabels
+              part={part}
               x={x}
-              y={BOTTOM_RAIL_Y + 21}
-              text={part.name}
-              anchor="middle"
-            />
-            <SchematicLabel
-              x={x}
-              y={BOTTOM_RAIL_Y + 37}
-              text={part.valueText}
-              color="text"
-              anchor="middle"
-              size={12}
+              nameY={BOTTOM_RAIL_Y + 21}
+              valueY={BOTTOM_RAIL_Y + 37}
             />
           </Fragment>
         ) : (
-          <SchematicLabel
-            key={x}
-            x={x}
-            y={(TOP_RAIL_Y + BOTTOM_RAIL_Y) / 2 + 4}
-            text="• • •"
-            color="text"
-            anchor="middle"
-          />
+          <Ellipsis key={x} x={x} y={(TOP_RAIL_Y + BOTTOM_RAIL_Y) / 2} />
         ),
       )}
       {railYs.map(y => (
