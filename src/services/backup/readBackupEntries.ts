@@ -2,6 +2,7 @@ import {BACKUP_LIMITS, BackupFileError} from '../../models/backup';
 import type {FileSystem} from '../../platform/adapters';
 import {splitIntoChunks} from '../../utils/collections';
 import type {ProgressReporter} from '../../utils/progress';
+import {getExistingFileSize, readFileChunks} from '../files/fileOperations';
 import {RecordSplitter, type JsonEntry} from './RecordSplitter';
 
 const CHUNK_BYTES = 768 * 1024;
@@ -25,10 +26,7 @@ export async function readBackupEntries(
   handleEntry: (entry: JsonEntry) => Promise<void> | void,
   reportProgress: ProgressReporter,
 ): Promise<number> {
-  const sizeBytes = await fileSystem.getFileSize(path);
-  if (sizeBytes === null) {
-    throw new Error(`backup file does not exist at path ${path}`);
-  }
+  const sizeBytes = await getExistingFileSize(fileSystem, path);
   if (sizeBytes > BACKUP_LIMITS.fileBytes) {
     throw new BackupFileError({code: 'fileTooLarge'});
   }
@@ -45,14 +43,13 @@ export async function readBackupEntries(
   }
 
   const splitter = new RecordSplitter();
-  for (let position = 0; position < sizeBytes; position += CHUNK_BYTES) {
-    const base64 = await fileSystem.readBase64(
-      path,
-      position,
-      Math.min(CHUNK_BYTES, sizeBytes - position),
-    );
-    await handleEntries(splitter.push(atob(base64)), position / sizeBytes);
-  }
+  await readFileChunks(
+    fileSystem,
+    {path, sizeBytes},
+    CHUNK_BYTES,
+    (base64, position) =>
+      handleEntries(splitter.push(atob(base64)), position / sizeBytes),
+  );
   await handleEntries(splitter.finish(), 1);
   return sizeBytes;
 }

@@ -1,15 +1,43 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
 import {LIMITS} from '../../models/limits';
-import type {
-  ImportOptions,
-  Sheet,
-  TextEncoding,
+import {
+  SPREADSHEET_LIMITS,
+  SpreadsheetFileError,
+  type ImportOptions,
+  type Sheet,
+  type TextEncoding,
 } from '../../models/spreadsheet';
 import type {FileSystem} from '../../platform/adapters';
 import {scaleProgress, type ProgressReporter} from '../../utils/progress';
 import {truncateText} from '../../utils/text';
-import {decodeSpreadsheet, readSpreadsheetBytes} from './decodeSpreadsheet';
+import {getExistingFileSize, readFileChunks} from '../files/fileOperations';
+import {decodeSpreadsheet} from './decodeSpreadsheet';
 import {getHeaders, guessColumns} from './guessColumns';
 import {parseSheet} from './parseSheet';
+
+const CHUNK_BYTES = 192 * 1024;
+
+async function readSpreadsheetBytes(
+  fileSystem: FileSystem,
+  path: string,
+  reportProgress: ProgressReporter,
+): Promise<Uint8Array> {
+  const sizeBytes = await getExistingFileSize(fileSystem, path);
+  if (sizeBytes > SPREADSHEET_LIMITS.fileBytes) {
+    throw new SpreadsheetFileError({code: 'fileTooLarge'});
+  }
+  const bytes = new Uint8Array(sizeBytes);
+  await readFileChunks(
+    fileSystem,
+    {path, sizeBytes},
+    CHUNK_BYTES,
+    (base64, position) => {
+      bytes.set(fromBase64(base64), position);
+      return reportProgress(position / sizeBytes);
+    },
+  );
+  return bytes;
+}
 
 /** Rejects with SpreadsheetFileError if the file is not a usable table. */
 export async function readSheet(

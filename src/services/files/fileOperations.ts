@@ -1,5 +1,5 @@
 import {InsufficientSpaceError} from '../../models/errors';
-import type {FileSystem} from '../../platform/adapters';
+import type {FileInfo, FileSystem} from '../../platform/adapters';
 
 /**
  * Deletes files that nothing references any more. It never rejects: the work
@@ -34,6 +34,34 @@ export async function readFileBase64(
     return null;
   }
   return sizeBytes === 0 ? '' : fileSystem.readBase64(path, 0, sizeBytes);
+}
+
+/** Rejects if the file does not exist. */
+export async function getExistingFileSize(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<number> {
+  const sizeBytes = await fileSystem.getFileSize(path);
+  if (sizeBytes === null) {
+    throw new Error(`no file exists at path ${path}`);
+  }
+  return sizeBytes;
+}
+
+/** Passes the file to `handleChunk` in base64 chunks of at most `chunkBytes` bytes. */
+export async function readFileChunks(
+  fileSystem: FileSystem,
+  {path, sizeBytes}: Pick<FileInfo, 'path' | 'sizeBytes'>,
+  chunkBytes: number,
+  handleChunk: (base64: string, position: number) => Promise<void>,
+): Promise<void> {
+  for (let position = 0; position < sizeBytes; position += chunkBytes) {
+    const length = Math.min(chunkBytes, sizeBytes - position);
+    await handleChunk(
+      await fileSystem.readBase64(path, position, length),
+      position,
+    );
+  }
 }
 
 /** Returns ASCII-only JSON, which the native `btoa` can encode directly. */
