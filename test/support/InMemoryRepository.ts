@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../src/utils/ids';
 import {assertSchemaVersion, TABLE_NAMES} from '../../src/models/backup';
 import {
   DuplicateCatalogNameError,
@@ -62,7 +62,7 @@ export class InMemoryRepository implements InventoryRepository {
     const catalog = {
       ...fields,
       ...createTimestamps(),
-      id: createUuid(),
+      id: createId(),
       sortOrder,
     };
     this.tables.catalogs.push(catalog);
@@ -161,7 +161,7 @@ export class InMemoryRepository implements InventoryRepository {
     const item = {
       ...fields,
       ...createTimestamps(),
-      id: createUuid(),
+      id: createId(),
       quantity: 0,
     };
     this.tables.items.push(item);
@@ -292,7 +292,7 @@ export class InMemoryRepository implements InventoryRepository {
     const sequence = (movements.at(-1)?.sequence ?? 0) + 1;
     const delta = resultingQuantity - item.quantity;
     movements.push({
-      id: createUuid(),
+      id: createId(),
       sequence,
       itemId: item.id,
       kind,
@@ -311,7 +311,7 @@ export class InMemoryRepository implements InventoryRepository {
       ...this.tables.photos.filter(photo => photo.itemId !== itemId),
       ...photos.map((photo, sortOrder) => ({
         ...photo,
-        id: createUuid(),
+        id: createId(),
         itemId,
         sortOrder,
       })),

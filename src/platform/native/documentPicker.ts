@@ -6,7 +6,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../utils/ids';
 import {DocumentTooLargeError} from '../../models/errors';
 import type {DocumentPicker} from '../adapters';
 import {fileSystem, toFilePath} from './fileSystem';
@@ -56,7 +56,7 @@ export const documentPicker: DocumentPicker = {
       throw new DocumentTooLargeError(picked.size, maxBytes);
     }
 
-    const path = `${fileSystem.temporaryDirectory}/${createUuid()}`;
+    const path = `${fileSystem.temporaryDirectory}/${createId()}`;
     await fileSystem.createDirectory(fileSystem.temporaryDirectory);
     if (picked.size === 0) {
       // On Android, keepLocalCopy reports an empty file as a failed copy.

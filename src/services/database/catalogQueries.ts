@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../utils/ids';
 import {
   DuplicateCatalogNameError,
   RecordNotFoundError,
@@ -11,10 +11,11 @@ import type {
 } from '../../models/inventory';
 import {createNameKey} from '../../utils/text';
 import {haveSameComponentWords} from '../search/componentWords';
+import {COMPONENT_KEY_COLUMNS} from '../search/itemKeys';
 import {CATALOG_COLUMNS} from './columns';
 import type {SqlExecutor} from './Database';
 import {rebuildCatalogItemKeys} from './itemKeyWrites';
-import {insertRows, updateRow} from './statements';
+import {insertRows, updateRows} from './statements';
 
 export async function getSummary(
   executor: SqlExecutor,
@@ -91,7 +92,7 @@ export async function createCatalog(
   );
   const now = new Date().toISOString();
   const catalog = {
-    id: createUuid(),
+    id: createId(),
     name,
     locationLabel,
     sortOrder,
@@ -111,7 +112,12 @@ async function reclassifyItems(
 ): Promise<void> {
   const currentName = await getCatalogName(transaction, catalogId);
   if (!haveSameComponentWords(currentName, newCatalogName)) {
-    await rebuildCatalogItemKeys(transaction, catalogId, newCatalogName);
+    await rebuildCatalogItemKeys(
+      transaction,
+      catalogId,
+      newCatalogName,
+      COMPONENT_KEY_COLUMNS,
+    );
   }
 }
 
@@ -122,28 +128,26 @@ export async function updateCatalog(
 ): Promise<void> {
   await assertNameIsFree(transaction, fields.name, catalogId);
   await reclassifyItems(transaction, catalogId, fields.name);
-  await updateRow(
+  const row = {
+    ...fields,
+    id: catalogId,
+    nameKey: createNameKey(fields.name),
+    updatedAt: new Date().toISOString(),
+  };
+  await updateRows(
     transaction,
     'Catalog',
-    catalogId,
     ['name', 'locationLabel', 'nameKey', 'updatedAt'],
-    {
-      ...fields,
-      nameKey: createNameKey(fields.name),
-      updatedAt: new Date().toISOString(),
-    },
+    [row],
   );
 }
 
-export async function reorderCatalogs(
+export function reorderCatalogs(
   transaction: SqlExecutor,
   catalogIds: string[],
 ): Promise<void> {
-  await transaction.execute(
-    `UPDATE Catalog SET sortOrder = entry.key
-     FROM json_each(?) AS entry WHERE Catalog.id = entry.value`,
-    [JSON.stringify(catalogIds)],
-  );
+  const rows = catalogIds.map((id, sortOrder) => ({id, sortOrder}));
+  return updateRows(transaction, 'Catalog', ['sortOrder'], rows);
 }
 
 export async function deleteCatalog(

@@ -1,12 +1,13 @@
-import type {Item} from '../../models/inventory';
+import {splitIntoChunks} from '../../utils/collections';
 import {
   createItemKeys,
   ITEM_KEY_COLUMNS,
   ITEM_KEY_VERSION,
+  type ItemKeyColumn,
+  type ItemText,
 } from '../search/itemKeys';
-import {ITEM_COLUMNS} from './columns';
 import type {SqlExecutor} from './Database';
-import {updateRow} from './statements';
+import {ROWS_PER_BATCH, updateRows} from './statements';
 
 /** Returns each catalog's name by id. Item keys depend on that name. */
 export async function getCatalogNames(
@@ -18,24 +19,25 @@ export async function getCatalogNames(
   return new Map(catalogs.map(({id, name}) => [id, name]));
 }
 
-/** Rebuilds the keys of the items in `catalogId` as if it were named `catalogName`. */
+/** Rebuilds `columns` of the items in `catalogId` as if it were named `catalogName`. */
 export async function rebuildCatalogItemKeys(
   transaction: SqlExecutor,
   catalogId: string,
   catalogName: string,
+  columns: readonly ItemKeyColumn[],
 ): Promise<void> {
-  const items = await transaction.execute<Item>(
-    `SELECT ${ITEM_COLUMNS.join(', ')} FROM Item WHERE catalogId = ?`,
+  const items = await transaction.execute<ItemText & {id: string}>(
+    `SELECT id, partCode, description, storageLocation, notes
+     FROM Item WHERE catalogId = ? ORDER BY sequence`,
     [catalogId],
   );
-  for (const item of items) {
-    await updateRow(
-      transaction,
-      'Item',
-      item.id,
-      ITEM_KEY_COLUMNS,
-      createItemKeys(item, catalogName),
-    );
+  // Keys are created for one batch at a time, so that the screen updates in between.
+  for (const batch of splitIntoChunks(items, ROWS_PER_BATCH)) {
+    const rows = batch.map(item => ({
+      id: item.id,
+      ...createItemKeys(item, catalogName),
+    }));
+    await updateRows(transaction, 'Item', columns, rows);
   }
 }
 
@@ -49,7 +51,12 @@ export async function rebuildOutdatedItemKeys(
     return;
   }
   for (const [catalogId, name] of await getCatalogNames(transaction)) {
-    await rebuildCatalogItemKeys(transaction, catalogId, name);
+    await rebuildCatalogItemKeys(
+      transaction,
+      catalogId,
+      name,
+      ITEM_KEY_COLUMNS,
+    );
   }
   await transaction.execute('UPDATE ItemKeyVersion SET version = ?', [
     ITEM_KEY_VERSION,

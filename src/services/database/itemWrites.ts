@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../utils/ids';
 import {RecordNotFoundError} from '../../models/errors';
 import type {
   Item,
@@ -15,7 +15,7 @@ import {
 } from './columns';
 import type {SqlExecutor} from './Database';
 import {deleteItemPhotos, replaceItemPhotos} from './photoQueries';
-import {insertRows, updateRow} from './statements';
+import {insertRows, updateRows} from './statements';
 
 /** Inserts complete records, without movements. `catalogNames` is by catalog id. */
 export function insertItems(
@@ -47,13 +47,13 @@ export async function createItems(
   const now = new Date().toISOString();
   const items = newItems.map(fields => ({
     ...fields,
-    id: createUuid(),
+    id: createId(),
     quantity: fields.initialQuantity,
     createdAt: now,
     updatedAt: now,
   }));
   const movements = items.map(item => ({
-    id: createUuid(),
+    id: createId(),
     itemId: item.id,
     kind: 'initial',
     delta: item.quantity,
@@ -99,16 +99,17 @@ export async function updateItem(
     throw new RecordNotFoundError('item', itemId);
   }
   const catalogName = await getCatalogName(transaction, fields.catalogId);
-  await updateRow(
+  const row = {
+    ...fields,
+    ...createItemKeys(fields, catalogName),
+    id: itemId,
+    updatedAt: new Date().toISOString(),
+  };
+  await updateRows(
     transaction,
     'Item',
-    itemId,
     [...EDITABLE_ITEM_COLUMNS, ...ITEM_KEY_COLUMNS, 'updatedAt'],
-    {
-      ...fields,
-      ...createItemKeys(fields, catalogName),
-      updatedAt: new Date().toISOString(),
-    },
+    [row],
   );
   return replaceItemPhotos(transaction, itemId, photos);
 }

@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../utils/ids';
 import type {ItemPhoto, PhotoFile} from '../../models/inventory';
 import {PHOTO_COLUMNS} from './columns';
 import type {SqlExecutor} from './Database';
@@ -34,7 +34,7 @@ export async function replaceItemPhotos(
   const previousFileUris = await deleteItemPhotos(transaction, itemId);
   const rows = photos.map((photo, sortOrder) => ({
     ...photo,
-    id: createUuid(),
+    id: createId(),
     itemId,
     sortOrder,
   }));

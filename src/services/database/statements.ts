@@ -9,34 +9,54 @@ export function createPlaceholders(count: number): string {
   return new Array(count).fill('?').join(', ');
 }
 
-export async function insertRows<Column extends string>(
+/** Executes one statement for each batch. `createSql` receives its VALUES clause. */
+async function executeBatches<Column extends string>(
   executor: SqlExecutor,
-  table: string,
   columns: readonly Column[],
   rows: readonly Record<Column, SqlValue>[],
+  createSql: (valuesClause: string) => string,
 ): Promise<void> {
   const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
   for (const batch of splitIntoChunks(rows, ROWS_PER_BATCH)) {
     await executor.execute(
-      `INSERT INTO ${table} (${columns.join(', ')})
-       VALUES ${batch.map(() => rowPlaceholders).join(', ')}`,
+      createSql(`VALUES ${batch.map(() => rowPlaceholders).join(', ')}`),
       batch.flatMap(row => columns.map(column => row[column])),
     );
   }
 }
 
-export async function updateRow<Column extends string>(
+export function insertRows<Column extends string>(
   executor: SqlExecutor,
   table: string,
-  id: string,
   columns: readonly Column[],
-  row: Record<Column, SqlValue>,
+  rows: readonly Record<Column, SqlValue>[],
 ): Promise<void> {
-  const assignments = columns.map(column => `${column} = ?`).join(', ');
-  await executor.execute(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [
-    ...columns.map(column => row[column]),
-    id,
-  ]);
+  return executeBatches(
+    executor,
+    columns,
+    rows,
+    valuesClause =>
+      `INSERT INTO ${table} (${columns.join(', ')}) ${valuesClause}`,
+  );
+}
+
+/** Sets `columns` in the table row that has the `id` of each of `rows`. */
+export function updateRows<Column extends string>(
+  executor: SqlExecutor,
+  table: string,
+  columns: readonly Column[],
+  rows: readonly Record<Column | 'id', SqlValue>[],
+): Promise<void> {
+  const assignments = columns.map(column => `${column} = changed.${column}`);
+  return executeBatches(
+    executor,
+    ['id', ...columns],
+    rows,
+    valuesClause =>
+      `WITH changed (id, ${columns.join(', ')}) AS (${valuesClause})
+       UPDATE ${table} SET ${assignments.join(', ')}
+       FROM changed WHERE ${table}.id = changed.id`,
+  );
 }
 
 /** Passes all rows of `table` to `handleRows`, in batches and in insertion order. */

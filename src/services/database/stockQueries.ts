@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../utils/ids';
 import {RecordNotFoundError} from '../../models/errors';
 import type {
   StockAdjustment,
@@ -10,7 +10,7 @@ import {LIMITS} from '../../models/limits';
 import {calculateQuantity} from '../../models/stock';
 import {MOVEMENT_COLUMNS, NEW_MOVEMENT_COLUMNS} from './columns';
 import type {SqlExecutor} from './Database';
-import {insertRows} from './statements';
+import {insertRows, updateRows} from './statements';
 
 async function getQuantities(
   transaction: SqlExecutor,
@@ -46,7 +46,7 @@ export async function applyAdjustments(
   const now = new Date().toISOString();
   const movements = changes
     .map(({previousQuantity, quantity}, index) => ({
-      id: createUuid(),
+      id: createId(),
       itemId: adjustments[index].itemId,
       kind: adjustments[index].mode,
       delta: quantity - previousQuantity,
@@ -55,19 +55,12 @@ export async function applyAdjustments(
     }))
     .filter(movement => movement.delta !== 0);
 
-  await transaction.execute(
-    `UPDATE Item SET quantity = entry.value ->> 1, updatedAt = ?
-     FROM json_each(?) AS entry WHERE Item.id = entry.value ->> 0`,
-    [
-      now,
-      JSON.stringify(
-        movements.map(({itemId, resultingQuantity}) => [
-          itemId,
-          resultingQuantity,
-        ]),
-      ),
-    ],
-  );
+  const items = movements.map(({itemId, resultingQuantity}) => ({
+    id: itemId,
+    quantity: resultingQuantity,
+    updatedAt: now,
+  }));
+  await updateRows(transaction, 'Item', ['quantity', 'updatedAt'], items);
   await insertRows(
     transaction,
     'StockMovement',

@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {createId} from '../../utils/ids';
 import type {FileInfo, FileSystem} from '../../platform/adapters';
 import {discardFiles} from '../files/fileOperations';
 
@@ -24,7 +24,7 @@ export class PhotoStore {
 
   /** Image views detect the format from the content, so PNGs get .jpg too. */
   createFileUri(): string {
-    const fileUri = `${PHOTO_DIRECTORY_NAME}/${createUuid()}.jpg`;
+    const fileUri = `${PHOTO_DIRECTORY_NAME}/${createId()}.jpg`;
     this.createdFileUris.add(fileUri);
     return fileUri;
   }

@@ -9,24 +9,33 @@ import {createValueKeys} from './valueKeys';
 /** Increment when createItemKeys changes its output; stored keys are then rebuilt. */
 export const ITEM_KEY_VERSION = 1;
 
+/** The keys that depend on the catalog's name. */
+export const COMPONENT_KEY_COLUMNS = [
+  'componentUnit',
+  'componentValue',
+] as const;
+
 export const ITEM_KEY_COLUMNS = [
   'codeKey',
   'codeSortKey',
   'descriptionSortKey',
   'valueKeys',
   'searchText',
-  'componentUnit',
-  'componentValue',
+  ...COMPONENT_KEY_COLUMNS,
 ] as const;
 
-type ItemKeys = Record<(typeof ITEM_KEY_COLUMNS)[number], SqlValue>;
+export type ItemKeyColumn = (typeof ITEM_KEY_COLUMNS)[number];
+
+export type ItemText = Pick<
+  ItemFields,
+  'partCode' | 'description' | 'storageLocation' | 'notes'
+>;
 
 /** Derives the columns that search, sorting and the in-stock hints read. */
 export function createItemKeys(
-  item: ItemFields,
+  {partCode, description, storageLocation, notes}: ItemText,
   catalogName: string,
-): ItemKeys {
-  const {partCode, description, storageLocation, notes} = item;
+): Record<ItemKeyColumn, SqlValue> {
   const codeTokens = findValues(partCode);
   const descriptionTokens = findValues(description);
   const tokens = [...codeTokens, ...descriptionTokens];
