@@ -36,6 +36,8 @@ const TRANSITIONS: Partial<Record<State, Partial<Record<string, State>>>> = {
 
 const UTF8_BYTE_ORDER_MARK = '\u00ef\u00bb\u00bf';
 const INCOMPLETE = -1;
+/** About 200 records, few enough for the screen to update between entries. */
+const MAX_RUN_LENGTH = 64 * 1024;
 
 function findPattern(pattern: RegExp, text: string, start: number): number {
   pattern.lastIndex = start;
@@ -190,9 +192,10 @@ export class RecordSplitter {
     if (!this.isAtElement() || position < this.nextRunPosition) {
       return false;
     }
-    const bracketIndex = buffer.indexOf(']', position);
-    this.nextRunPosition = bracketIndex === -1 ? buffer.length : bracketIndex;
-    const candidate = buffer.slice(position, this.nextRunPosition);
+    const [candidate] = buffer
+      .slice(position, position + MAX_RUN_LENGTH)
+      .split(']', 1);
+    this.nextRunPosition = position + candidate.length;
     const run = candidate.slice(0, candidate.lastIndexOf('}') + 1);
     const elements = run === '' ? undefined : parseJson(`[${run}]`);
     if (!Array.isArray(elements)) {

@@ -1,23 +1,11 @@
 import {BACKUP_LIMITS, BackupFileError} from '../../models/backup';
 import type {FileSystem} from '../../platform/adapters';
-import {splitIntoChunks} from '../../utils/collections';
+
 import type {ProgressReporter} from '../../utils/progress';
 import {getExistingFileSize, readFileChunks} from '../files/fileOperations';
 import {RecordSplitter, type JsonEntry} from './RecordSplitter';
 
 const CHUNK_BYTES = 768 * 1024;
-/** Few enough for the screen to update between entries. */
-const ELEMENTS_PER_ENTRY = 200;
-
-function splitLargeEntry(entry: JsonEntry): JsonEntry[] {
-  if (entry.type !== 'elements') {
-    return [entry];
-  }
-  return splitIntoChunks(entry.elements, ELEMENTS_PER_ENTRY).map(elements => ({
-    ...entry,
-    elements,
-  }));
-}
 
 /** Streams the members of a backup file to `handleEntry`; resolves with its size. */
 export async function readBackupEntries(
@@ -36,7 +24,7 @@ export async function readBackupEntries(
     progress: number,
   ): Promise<void> {
     await reportProgress(progress);
-    for (const entry of entries.flatMap(splitLargeEntry)) {
+    for (const entry of entries) {
       await handleEntry(entry);
       await reportProgress(progress);
     }
