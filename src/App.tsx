@@ -1,4 +1,5 @@
 import {QueryClientProvider, useQuery} from '@tanstack/react-query';
+import type {i18n as I18n} from 'i18next';
 import {useState, type ReactElement} from 'react';
 import {I18nextProvider, useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
@@ -6,7 +7,6 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
-import type {i18n as I18n} from 'i18next';
 import {FailureScreen} from './components/FailureScreen';
 import {RenderErrorBoundary} from './components/RenderErrorBoundary';
 import {Toast} from './components/Toast';

@@ -3,6 +3,8 @@ import type {TFunction} from 'i18next';
 import {createI18n} from '../../src/i18n/createI18n';
 import type {Language} from '../../src/models/settings';
 
+const GESTURE_STEP_COUNT = 12;
+
 export interface UploadedFile {
   name: string;
   content: string | Buffer;
@@ -89,9 +91,34 @@ export class AppDriver {
     await this.page.mouse.move(
       box.x + box.width / 2 + deltaX,
       box.y + box.height / 2 + deltaY,
-      {steps: 12},
+      {steps: GESTURE_STEP_COUNT},
     );
     await this.page.mouse.up();
+  }
+
+  /** Moves two fingers horizontally, from one distance between them to another. */
+  async pinch(
+    center: {x: number; y: number},
+    startDistance: number,
+    endDistance: number,
+  ): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
+      const distance =
+        startDistance +
+        ((endDistance - startDistance) * step) / GESTURE_STEP_COUNT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          {id: 0, x: center.x - distance / 2, y: center.y},
+          {id: 1, x: center.x + distance / 2, y: center.y},
+        ],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
   }
 
   waitForText(text: string): Promise<void> {

@@ -8,7 +8,7 @@ import type {MemoryFileSystem} from '../standIns/MemoryFileSystem';
 const SLOW_CALL_MS = 30_000;
 const INVENTORY_READ = /^\s*SELECT[^]*\b(itemCount|Item)\b/;
 const INVENTORY_WRITE =
-  /^\s*(INSERT INTO|UPDATE|DELETE FROM) (Catalog|Item|StockMovement)\b/;
+  /^(INSERT|WITH|UPDATE|DELETE)\b[^]*?\b(Catalog|Item|StockMovement)\b/;
 
 function waitForSlowCall(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, SLOW_CALL_MS));
@@ -61,6 +61,12 @@ export function injectFaults(
       return interceptSql(adapters, INVENTORY_READ, waitForSlowCall);
     case 'slowWrite':
       return interceptSql(adapters, INVENTORY_WRITE, waitForSlowCall);
+    case 'slowDeletion':
+      return interceptSql(
+        adapters,
+        /^DELETE FROM Catalog WHERE/,
+        waitForSlowCall,
+      );
     case 'permission':
       return {
         ...adapters,

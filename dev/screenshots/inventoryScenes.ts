@@ -81,6 +81,15 @@ export const INVENTORY_SCENES: Scene[] = [
     await openCatalogDeletion(app, 'Resistors');
     await app.select(t('catalogs.deleteItems'));
   }),
+  defineScene(
+    'catalog-delete-progress',
+    'sample=10000&fail=slowDeletion',
+    async (app, t) => {
+      await openCatalogDeletion(app, 'Resistors');
+      await app.press(t('catalogs.moveAndDelete'));
+      await app.waitForText(t('catalogs.movingItems'));
+    },
+  ),
   defineScene('catalog-form-duplicate', 'sample', async (app, t) => {
     await openCatalogs(app);
     await app.press(t('catalogs.new'));
@@ -134,6 +143,19 @@ export const INVENTORY_SCENES: Scene[] = [
     await app.press(t('common.delete'));
   }),
 
+  defineScene('item-deleted', 'sample', async (app, t) => {
+    // The form links to the original, which is deleted there.
+    await openItem(app, 'NE555P');
+    await app.press(
+      t('items.duplicate'),
+      t('items.alreadyExists', {partCode: 'NE555P'}),
+      t('common.delete'),
+      t('common.delete'),
+    );
+    await app.waitForText(t('items.new'));
+    await app.press(t('common.back'));
+    await app.waitForText(t('errors.notFound.item'));
+  }),
   defineScene('item-form', 'sample', openNewItem),
   defineScene('item-form-invalid', 'sample', async (app, t) => {
     await openNewItem(app);

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../theme/colors';
 import {spacing} from '../theme/metrics';
+import {joinLabels} from '../utils/text';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
@@ -49,7 +50,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={subtitle ? `${title}, ${subtitle}` : title}
+      label={joinLabels([title, subtitle])}
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.row}>

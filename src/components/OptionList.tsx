@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../theme/metrics';
+import {joinLabels} from '../utils/text';
 import {AppText} from './AppText';
 import {RowGroup} from './Card';
 import {Icon} from './Icon';
@@ -36,9 +37,11 @@ export function OptionList<Value>({
             <Touchable
               key={String(option.value)}
               role="radio"
-              label={[option.label, option.detail, option.trailingText]
-                .filter(Boolean)
-                .join(', ')}
+              label={joinLabels([
+                option.label,
+                option.detail,
+                option.trailingText,
+              ])}
               aria-checked={isSelected}
               onPress={() => onSelect(option.value)}
               style={styles.option}>

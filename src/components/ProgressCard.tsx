@@ -12,7 +12,8 @@ interface ProgressCardProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
-  onCancel: () => void;
+  /** Omitted inside a sheet, which has its own Cancel button. */
+  onCancel?: () => void;
 }
 
 export function ProgressCard({
@@ -44,7 +45,7 @@ export function ProgressCard({
         style={styles.track}>
         <View style={[styles.fill, {width: `${percent}%`}]} />
       </View>
-      <Button label={t('common.cancel')} onPress={onCancel} />
+      {onCancel && <Button label={t('common.cancel')} onPress={onCancel} />}
     </PaddedCard>
   );
 }

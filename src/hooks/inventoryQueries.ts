@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useServices} from '../context/ServicesContext';
+import type {RecordCounts} from '../models/backup';
 import type {
   CountedCatalog,
   DetailedItem,
@@ -25,14 +26,14 @@ import {
   type ComponentStock,
 } from '../services/database/componentQueries';
 import {countRecords} from '../services/database/snapshotQueries';
-import type {RecordCounts} from '../models/backup';
 import type {Services} from '../services/openServices';
 import {QUERY_KEYS} from './queryClient';
 
 // A query is enabled only while its screen has focus. Screens lower in the
 // stack therefore cost nothing, and refetch what is stale when they return.
 
-export const CATALOGS_QUERY_KEY = [...QUERY_KEYS.records, 'catalogs'];
+const CATALOGS_KEY = 'catalogs';
+export const CATALOGS_QUERY_KEY = [...QUERY_KEYS.records, CATALOGS_KEY];
 
 function useRecordQuery<Data>(
   key: unknown[],
@@ -70,6 +71,14 @@ function usePagedQuery(
   });
 }
 
+export function loadNextPage(
+  query: UseInfiniteQueryResult<ListedItem[]>,
+): void {
+  if (query.hasNextPage && !query.isFetching) {
+    query.fetchNextPage();
+  }
+}
+
 export function useSummary(): UseQueryResult<InventorySummary> {
   return useRecordQuery(['summary'], ({repository}) => repository.getSummary());
 }
@@ -79,7 +88,7 @@ export function useRecordCounts(): UseQueryResult<RecordCounts> {
 }
 
 export function useCatalogs(): UseQueryResult<CountedCatalog[]> {
-  return useRecordQuery(['catalogs'], ({repository}) =>
+  return useRecordQuery([CATALOGS_KEY], ({repository}) =>
     repository.listCatalogs(),
   );
 }

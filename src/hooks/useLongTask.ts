@@ -1,20 +1,24 @@
 import {useEffect, useRef, useState} from 'react';
 import {CancelledError} from '../models/errors';
 import {createProgressReporter, type ProgressReporter} from '../utils/progress';
-import {useAction, type Action} from './useAction';
+import {useAction, type Action, type SuccessHandler} from './useAction';
 
 export interface LongTask<Variables> extends Action<Variables> {
   progress: number;
+  /** False for a quick run, which ends before it reports any progress. */
+  isProgressVisible: boolean;
   cancel(): void;
 }
 
+export type LongOperation<Variables, Result> = (
+  variables: Variables,
+  reportProgress: ProgressReporter,
+) => Promise<Result>;
+
 /** An action with progress, which Cancel or leaving the screen stops. */
 export function useLongTask<Variables = void, Result = void>(
-  perform: (
-    variables: Variables,
-    reportProgress: ProgressReporter,
-  ) => Promise<Result>,
-  onSuccess?: (result: Result, variables: Variables) => void,
+  perform: LongOperation<Variables, Result>,
+  onSuccess?: SuccessHandler<Variables, Result>,
 ): LongTask<Variables> {
   const [progress, setProgress] = useState(0);
   const controller = useRef<AbortController | null>(null);
@@ -33,6 +37,7 @@ export function useLongTask<Variables = void, Result = void>(
     ...action,
     error: action.error instanceof CancelledError ? null : action.error,
     progress,
+    isProgressVisible: action.isPending && progress > 0,
     cancel: () => controller.current?.abort(),
   };
 }

@@ -85,6 +85,7 @@ export const en = {
       'Its item will be deleted, with its photos and history. This cannot be undone.',
     deleteWarning_other:
       'Its {{count, number}} items will be deleted, with their photos and history. This cannot be undone.',
+    deletingItems: 'Deleting the items',
     edit: 'Edit catalog',
     emptyMessage: 'Make one for each drawer or organizer box on your bench.',
     emptyTitle: 'No catalogs yet',
@@ -96,12 +97,14 @@ export const en = {
     moveItems: 'Move items',
     moveTo: 'Move to',
     moveUp: 'Move {{name}} up',
+    movingItems: 'Moving the items',
     name: 'Name',
     new: 'New catalog',
     organize: 'Reorder, rename or delete catalogs',
     organizeHint: 'Drag a handle or use the arrows to reorder.',
     rename: 'Rename {{name}}',
     title: 'Catalogs',
+    updatingItems: 'Updating the items',
   },
   items: {
     add: 'Add item',

@@ -87,6 +87,7 @@ export const pt: typeof en = {
       'O item será excluído, com fotos e histórico. Isso não pode ser desfeito.',
     deleteWarning_other:
       'Os {{count, number}} itens serão excluídos, com fotos e histórico. Isso não pode ser desfeito.',
+    deletingItems: 'Excluindo os itens',
     edit: 'Editar catálogo',
     emptyMessage:
       'Crie um para cada gaveta ou caixa organizadora da sua bancada.',
@@ -99,12 +100,14 @@ export const pt: typeof en = {
     moveItems: 'Mover os itens',
     moveTo: 'Mover para',
     moveUp: 'Mover {{name}} para cima',
+    movingItems: 'Movendo os itens',
     name: 'Nome',
     new: 'Novo catálogo',
     organize: 'Reordenar, renomear ou excluir catálogos',
     organizeHint: 'Arraste pela alça ou use as setas para reordenar.',
     rename: 'Renomear {{name}}',
     title: 'Catálogos',
+    updatingItems: 'Atualizando os itens',
   },
   items: {
     add: 'Adicionar item',

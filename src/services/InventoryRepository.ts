@@ -17,10 +17,12 @@ import type {
   StockMovement,
 } from '../models/inventory';
 import type {Settings} from '../models/settings';
+import type {ProgressReporter} from '../utils/progress';
 
 /**
  * Every write is atomic. A write that removes photo rows resolves with their
- * `fileUri`s, so that the caller can delete the files after the commit.
+ * `fileUri`s, so that the caller can delete the files after the commit. A write
+ * changes nothing if its `reportProgress` rejects.
  */
 export interface InventoryRepository {
   getSummary(): Promise<InventorySummary>;
@@ -28,12 +30,17 @@ export interface InventoryRepository {
   listCatalogs(): Promise<CountedCatalog[]>;
   /** Rejects with DuplicateCatalogNameError if the name is in use, ignoring case. */
   createCatalog(fields: CatalogFields): Promise<CountedCatalog>;
-  updateCatalog(catalogId: string, fields: CatalogFields): Promise<void>;
+  updateCatalog(
+    catalogId: string,
+    fields: CatalogFields,
+    reportProgress?: ProgressReporter,
+  ): Promise<void>;
   reorderCatalogs(catalogIds: string[]): Promise<void>;
   /** Moves the items to `targetCatalogId`, or deletes them if it is null. */
   deleteCatalog(
     catalogId: string,
     targetCatalogId: string | null,
+    reportProgress?: ProgressReporter,
   ): Promise<string[]>;
 
   listItems(

@@ -1,4 +1,5 @@
-import type {PhotoFile, NewItemFields} from '../models/inventory';
+import type {NewItemFields, PhotoFile} from '../models/inventory';
+import type {ProgressReporter} from '../utils/progress';
 import type {Services} from './openServices';
 
 // Writes that also affect photo files. Files are deleted after the commit.
@@ -30,8 +31,9 @@ export async function deleteCatalog(
   {repository, photoStore}: Services,
   catalogId: string,
   targetCatalogId: string | null,
+  reportProgress: ProgressReporter,
 ): Promise<void> {
   await photoStore.deleteFiles(
-    await repository.deleteCatalog(catalogId, targetCatalogId),
+    await repository.deleteCatalog(catalogId, targetCatalogId, reportProgress),
   );
 }

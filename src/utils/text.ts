@@ -27,6 +27,11 @@ export function joinDetails(details: (string | null)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts of an accessible name. A screen reader pauses at each comma. */
+export function joinLabels(labels: (string | null | undefined)[]): string {
+  return labels.filter(Boolean).join(', ');
+}
+
 /** Returns at most `maxLength` UTF-16 units, without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');

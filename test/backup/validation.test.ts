@@ -1,10 +1,10 @@
+import {readFileSync} from 'node:fs';
 import fc from 'fast-check';
 import {BACKUP_LIMITS, BackupFileError} from '../../src/models/backup';
 import {inspectBackup} from '../../src/services/backup/inspectBackup';
 import {ignoreProgress} from '../../src/utils/progress';
 import {createTargetInstall, importBackup} from '../support/backups';
 import {createItem, putTemporaryFile, readSnapshot} from '../support/factories';
-import {readFileSync} from 'node:fs';
 
 const BACKUP_BYTES = readFileSync('test/fixtures/backup-format-1.json');
 

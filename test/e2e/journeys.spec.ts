@@ -149,6 +149,45 @@ test('the photo viewer zooms in', async ({app, page}) => {
     .toBeCloseTo(780, 0);
 });
 
+test.describe('on a touch screen', () => {
+  test.use({hasTouch: true});
+
+  test('a pinch zooms the photo', async ({app, page}) => {
+    await page.goto('/?sample');
+    await openItem(app, 'LM358N');
+    await app.press('Open photo 1');
+    await app.findControl('Zoom in').waitFor();
+
+    await app.pinch({x: 195, y: 400}, 60, 240);
+
+    await expect
+      .poll(async () => (await findPhoto(page).boundingBox()).width)
+      .toBeGreaterThan(2 * 390);
+  });
+});
+
+test.describe("a sheet's handle", () => {
+  test.beforeEach(async ({app, page}) => {
+    await page.goto('/');
+    await app.press('Settings', 'Language');
+  });
+
+  test('closes it when dragged down', async ({app, page}) => {
+    await app.drag(page.getByTestId('sheet-handle'), 0, 150);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
+  test('leaves it open after a short drag', async ({app, page}) => {
+    await app.drag(page.getByTestId('sheet-handle'), 0, 40);
+    await app.select('Português');
+
+    await expect(
+      page.getByRole('heading', {name: 'Configurações'}),
+    ).toBeVisible();
+  });
+});
+
 test('a toast does not cover the button that was just pressed', async ({
   app,
   page,

@@ -1,4 +1,5 @@
 import {
+  CancelledError,
   DuplicateCatalogNameError,
   RecordNotFoundError,
 } from '../../src/models/errors';
@@ -110,6 +111,41 @@ describe.each(IMPLEMENTATIONS)('catalogs in %s', (_name, createRepository) => {
 
     expect(fileUris).toEqual(['photos/a.jpg']);
     expect(Object.values(await exportTables(repository)).flat()).toEqual([]);
+  });
+
+  test.each([
+    [
+      'rename',
+      ([item], cancel) =>
+        repository.updateCatalog(
+          item.catalogId,
+          {name: 'Resistors', locationLabel: null},
+          cancel,
+        ),
+    ],
+    [
+      'deletion',
+      ([item], cancel) =>
+        repository.deleteCatalog(item.catalogId, null, cancel),
+    ],
+    [
+      'move',
+      ([item, other], cancel) =>
+        repository.deleteCatalog(item.catalogId, other.catalogId, cancel),
+    ],
+  ])('a cancelled %s changes nothing', async (_operation, write) => {
+    const items = await createItems(repository, [
+      {catalog: 'Old'},
+      {catalog: 'New'},
+    ]);
+
+    const result = write(items, () => Promise.reject(new CancelledError()));
+
+    await expect(result).rejects.toThrow(CancelledError);
+    expect(await listItemCounts()).toEqual([
+      ['Old', 1],
+      ['New', 1],
+    ]);
   });
 
   test('keeps the catalog when the move target does not exist', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {findDropIndex} from '../../src/screens/catalogs/components/dragGeometry';
 import {createItems, createServices} from '../support/factories';
-import {failNextStatement} from '../support/faults';
+import {failNextStatement, interceptCalls} from '../support/faults';
 import {
   fill,
   findControl,
@@ -76,7 +76,7 @@ test('the arrow buttons reorder catalogs', async () => {
 
 test('a failed reorder keeps the order until Retry succeeds', async () => {
   await openCatalogList('A', 'B');
-  failNextStatement(services, /UPDATE Catalog/);
+  failNextStatement(services, /Catalog SET/);
 
   await press('Reorder', 'Move B up');
   expect(await findControl('Move A up')).toBeDisabled();
@@ -117,6 +117,19 @@ test('deleting a catalog can delete its items', async () => {
   await press(/^Delete$/);
 
   expect(await listItemCounts()).toEqual(['B 1']);
+});
+
+test('Cancel during a deletion keeps the catalog and its items', async () => {
+  await openCatalogList('A');
+  await press('Reorder', 'Delete A');
+  let resumeCalls;
+  const pause = new Promise(resolve => (resumeCalls = resolve));
+  interceptCalls(services, () => pause);
+
+  await press(/^Delete$/, 'Cancel');
+  resumeCalls();
+
+  expect(await listItemCounts()).toEqual(['A 1']);
 });
 
 test('deleting the only catalog does not offer a move', async () => {

@@ -77,11 +77,7 @@ test('a double tap on Save creates one item', async () => {
 
 test('a failed save keeps the typing, and Retry saves once', async () => {
   await openNewItem();
-  failNextStatement(
-    services,
-    /INSERT INTO StockMovement/,
-    'database or disk is full',
-  );
+  failNextStatement(services, /INTO StockMovement/, 'database or disk is full');
 
   await press('Save');
   expect(screen.getByText('The device’s storage is full')).toBeOnTheScreen();

@@ -63,7 +63,7 @@ describe('preferences', () => {
   test('a failed write keeps the previous language until Retry succeeds', async () => {
     // redux-persist logs each failed write outside production.
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-    failNextStatement(services, /INSERT INTO Setting/);
+    failNextStatement(services, /INTO Setting/);
 
     await press('Language');
     await select('Português');
@@ -151,7 +151,7 @@ describe('import', () => {
 
   test('a failure keeps the data, and Retry succeeds', async () => {
     await chooseBackup(await exportBackupText(await createSourceInstall()));
-    failNextStatement(services, /INSERT INTO ItemPhoto/);
+    failNextStatement(services, /INTO ItemPhoto/);
 
     await press('Replace all data');
     expect((await exportTables(services.repository)).items).toMatchObject([

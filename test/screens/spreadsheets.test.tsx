@@ -107,7 +107,7 @@ test('offers the Western encoding in one tap', async () => {
 
 test('a failed import changes nothing, and Retry imports once', async () => {
   await openPreview(ORDER);
-  failNextStatement(services, /UPDATE Item/);
+  failNextStatement(services, /Item SET/);
 
   await press('Import 2 rows', 'Retry');
 

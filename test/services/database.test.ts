@@ -7,9 +7,11 @@ import {
   saveItem,
 } from '../../src/services/inventoryWrites';
 import {openServices} from '../../src/services/openServices';
+import {ignoreProgress} from '../../src/utils/progress';
 import {
   createItem,
   createItems,
+  createNumberedCodes,
   createPhoto,
   createServices,
   getPartCodes,
@@ -49,6 +51,27 @@ test('rebuilds the search keys of another key version', async () => {
   ]);
 });
 
+test('a write that leaves an item without its catalog is rolled back', async () => {
+  const {database, repository} = await createServices();
+  await createItem(repository);
+
+  const write = database.runTransaction(transaction =>
+    transaction.execute('DELETE FROM Catalog'),
+  );
+
+  await expect(write).rejects.toThrow('FOREIGN KEY');
+  expect(await repository.listCatalogs()).toHaveLength(1);
+});
+
+test('ids sort in the order of their creation', async () => {
+  const {repository} = await createServices();
+
+  const items = await createItems(repository, createNumberedCodes(20));
+
+  const ids = items.map(item => item.id);
+  expect(ids.toSorted()).toEqual(ids);
+});
+
 test('a read never sees a transaction that later fails', async () => {
   const {database, repository} = await createServices();
   await createItem(repository);
@@ -76,9 +99,9 @@ const WRITES = {
   reorderCatalogs: ({repository}, [item, other]) =>
     repository.reorderCatalogs([other.catalogId, item.catalogId]),
   moveCatalogItems: (services, [item, other]) =>
-    deleteCatalog(services, item.catalogId, other.catalogId),
+    deleteCatalog(services, item.catalogId, other.catalogId, ignoreProgress),
   deleteCatalog: (services, [item]) =>
-    deleteCatalog(services, item.catalogId, null),
+    deleteCatalog(services, item.catalogId, null, ignoreProgress),
   createItem: (services, [item]) => saveItem(services, null, item, []),
   updateItem: (services, [item]) =>
     saveItem(services, item.id, {...item, notes: 'edited'}, []),

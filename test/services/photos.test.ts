@@ -12,6 +12,7 @@ import {
   readItemDraft,
   saveItemDraft,
 } from '../../src/services/photos/itemDraft';
+import {ignoreProgress} from '../../src/utils/progress';
 import {
   createItem,
   createPhoto,
@@ -101,7 +102,10 @@ describe('adding photos', () => {
 
 test.each([
   ['an item', item => deleteItem(services, item.id)],
-  ['a catalog', item => deleteCatalog(services, item.catalogId, null)],
+  [
+    'a catalog',
+    item => deleteCatalog(services, item.catalogId, null, ignoreProgress),
+  ],
 ])('deleting %s deletes its photo files', async (_name, deleteOwner) => {
   const item = await createItem(services.repository, {
     photos: [createPhoto(services, 'deleted')],

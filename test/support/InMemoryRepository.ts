@@ -1,4 +1,3 @@
-import {createId} from '../../src/utils/ids';
 import {assertSchemaVersion, TABLE_NAMES} from '../../src/models/backup';
 import {
   DuplicateCatalogNameError,
@@ -8,6 +7,8 @@ import {LIMITS} from '../../src/models/limits';
 import {fromSettingRows, toSettingRows} from '../../src/models/settings';
 import {calculateQuantity, isLowStock} from '../../src/models/stock';
 import type {InventoryRepository} from '../../src/services/InventoryRepository';
+import {createId} from '../../src/utils/ids';
+import {ignoreProgress} from '../../src/utils/progress';
 import {createNameKey, foldText} from '../../src/utils/text';
 
 function createEmptyTables() {
@@ -69,7 +70,8 @@ export class InMemoryRepository implements InventoryRepository {
     return {...catalog, itemCount: 0};
   }
 
-  async updateCatalog(catalogId, fields) {
+  async updateCatalog(catalogId, fields, reportProgress = ignoreProgress) {
+    await reportProgress(0);
     this.assertNameIsFree(fields.name, catalogId);
     Object.assign(this.getRecord('catalog', catalogId), fields);
   }
@@ -80,7 +82,12 @@ export class InMemoryRepository implements InventoryRepository {
     );
   }
 
-  async deleteCatalog(catalogId, targetCatalogId) {
+  async deleteCatalog(
+    catalogId,
+    targetCatalogId,
+    reportProgress = ignoreProgress,
+  ) {
+    await reportProgress(0);
     const fileUris = [];
     for (const item of this.findCatalogItems(catalogId)) {
       if (targetCatalogId === null) {

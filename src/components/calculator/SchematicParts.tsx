@@ -93,7 +93,8 @@ export function SchematicLabel({
       x={x}
       y={y}
       fill={colors[color]}
-      fontFamily={fonts.semiBold}
+      // On iOS, SVG text selects the family's face that is nearest to weight 400.
+      fontFamily={fonts.medium}
       fontSize={size}
       textAnchor={anchor}>
       {text}

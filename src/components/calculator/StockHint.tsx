@@ -8,7 +8,7 @@ import {useFormat} from '../../hooks/useFormat';
 import type {ListedItem} from '../../models/inventory';
 import type {ComponentValue} from '../../models/units';
 import {sizes, spacing} from '../../theme/metrics';
-import {joinDetails} from '../../utils/text';
+import {joinDetails, joinLabels} from '../../utils/text';
 import {AppText} from '../AppText';
 import {RowGroup} from '../Card';
 import {Icon} from '../Icon';
@@ -24,9 +24,12 @@ function OwnedItemRow({item}: {item: ListedItem}): ReactElement {
 
   return (
     <Touchable
-      label={[partCode, description, location, t('stock.inStock', {quantity})]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabels([
+        partCode,
+        description,
+        location,
+        t('stock.inStock', {quantity}),
+      ])}
       onPress={() => navigation.navigate('ItemDetail', {itemId: item.id})}
       style={styles.item}>
       <View style={styles.itemText}>

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useItemQuantity, useStockActions} from '../../hooks/useStock';
 import {useAction} from '../../hooks/useAction';
+import {useItemQuantity, useStockActions} from '../../hooks/useStock';
 import {describeError} from '../../i18n/describeError';
 import type {Item, StockMode} from '../../models/inventory';
 import {calculateQuantity, isLowStock} from '../../models/stock';

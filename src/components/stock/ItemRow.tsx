@@ -8,6 +8,7 @@ import type {ListedItem} from '../../models/inventory';
 import {isLowStock} from '../../models/stock';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/metrics';
+import {joinLabels} from '../../utils/text';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {IconLabel} from '../IconLabel';
@@ -63,15 +64,13 @@ function ItemRowContent({
         isLow && styles.lowCard,
       ]}>
       <Touchable
-        label={[
+        label={joinLabels([
           partCode,
           description,
           storageLocation,
-          isLow && t(`stock.${shortage}`),
+          isLow ? t(`stock.${shortage}`) : null,
           notesExcerpt,
-        ]
-          .filter(Boolean)
-          .join(', ')}
+        ])}
         onPress={() => navigation.navigate('ItemDetail', {itemId: item.id})}
         style={[styles.summary, !isNarrow && styles.wideSummary]}>
         <View style={!isNarrow && styles.centeredOnFirstLines}>

@@ -6,8 +6,8 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {createId} from '../../utils/ids';
 import {DocumentTooLargeError} from '../../models/errors';
+import {createId} from '../../utils/ids';
 import type {DocumentPicker} from '../adapters';
 import {fileSystem, toFilePath} from './fileSystem';
 

@@ -7,17 +7,19 @@ import {DiscardChangesSheet} from '../../components/DiscardChangesSheet';
 import {FormTextField} from '../../components/FormTextField';
 import {MissingRecord} from '../../components/MissingRecord';
 import {ErrorNotice} from '../../components/Notice';
+import {ProgressCard} from '../../components/ProgressCard';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useServices} from '../../context/ServicesContext';
 import {useCatalogs} from '../../hooks/inventoryQueries';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {useWrite} from '../../hooks/useWrite';
+import {useLongWrite} from '../../hooks/useWrite';
 import {DuplicateCatalogNameError} from '../../models/errors';
 import type {Catalog, CatalogFields} from '../../models/inventory';
 import {LIMITS} from '../../models/limits';
 import type {ScreenProps} from '../../models/routes';
+import type {ProgressReporter} from '../../utils/progress';
 import {
   catalogSchema,
   type CatalogFormValues,
@@ -41,12 +43,15 @@ function CatalogForm({catalog, onSaved}: CatalogFormProps): ReactElement {
   });
   const guard = useLeaveGuard(form.formState.isDirty);
 
-  async function saveCatalog(fields: CatalogFields): Promise<string> {
+  async function saveCatalog(
+    fields: CatalogFields,
+    reportProgress: ProgressReporter,
+  ): Promise<string> {
     try {
       if (!catalog) {
         return (await repository.createCatalog(fields)).id;
       }
-      await repository.updateCatalog(catalog.id, fields);
+      await repository.updateCatalog(catalog.id, fields, reportProgress);
       return catalog.id;
     } catch (error) {
       if (error instanceof DuplicateCatalogNameError) {
@@ -56,13 +61,19 @@ function CatalogForm({catalog, onSaved}: CatalogFormProps): ReactElement {
     }
   }
 
-  const save = useWrite(saveCatalog, catalogId => {
+  const save = useLongWrite(saveCatalog, catalogId => {
     guard.allowLeaving();
     onSaved(catalogId);
   });
   const submit = form.handleSubmit(fields => save.run(fields));
 
-  const footer = (
+  const footer = save.isProgressVisible ? (
+    <ProgressCard
+      label={t('catalogs.updatingItems')}
+      progress={save.progress}
+      onCancel={save.cancel}
+    />
+  ) : (
     <>
       <ErrorNotice
         error={

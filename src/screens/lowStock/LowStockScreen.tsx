@@ -11,7 +11,7 @@ import {Screen} from '../../components/Screen';
 import {GroupedItemList} from '../../components/stock/GroupedItemList';
 import {ItemRow} from '../../components/stock/ItemRow';
 import {useServices} from '../../context/ServicesContext';
-import {useLowStockItems} from '../../hooks/inventoryQueries';
+import {loadNextPage, useLowStockItems} from '../../hooks/inventoryQueries';
 import {useFormat} from '../../hooks/useFormat';
 import {useLongTask} from '../../hooks/useLongTask';
 import type {ScreenProps} from '../../models/routes';
@@ -29,12 +29,10 @@ export function LowStockScreen({
     shareShoppingList(services, t, language, reportProgress),
   );
   const hasItems = Boolean(query.data?.length);
-  const isPreparing =
-    sharing.isPending && sharing.progress > 0 && sharing.progress < 1;
 
   const header = (
     <View style={styles.header}>
-      {isPreparing ? (
+      {sharing.isProgressVisible && sharing.progress < 1 ? (
         <ProgressCard
           label={t('lowStock.preparing')}
           progress={sharing.progress}
@@ -83,9 +81,7 @@ export function LowStockScreen({
           <GroupedItemList
             items={items}
             renderRow={item => <ItemRow item={item} marksOutOfStock />}
-            onEndReached={() =>
-              query.hasNextPage && !query.isFetching && query.fetchNextPage()
-            }
+            onEndReached={() => loadNextPage(query)}
             ListHeaderComponent={hasItems ? header : undefined}
             ListEmptyComponent={emptyState}
           />

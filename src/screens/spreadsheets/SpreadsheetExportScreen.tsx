@@ -11,9 +11,9 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useServices} from '../../context/ServicesContext';
 import {useCatalogs, useSummary} from '../../hooks/inventoryQueries';
+import {useAction} from '../../hooks/useAction';
 import {useFormat} from '../../hooks/useFormat';
 import {useLongTask} from '../../hooks/useLongTask';
-import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../models/routes';
 import {CSV_MIME_TYPE, exportCsv} from '../../services/csv/exportCsv';
 

@@ -1,4 +1,3 @@
-import {createId} from '../../utils/ids';
 import {
   DuplicateCatalogNameError,
   RecordNotFoundError,
@@ -9,6 +8,8 @@ import type {
   CountedCatalog,
   InventorySummary,
 } from '../../models/inventory';
+import {createId} from '../../utils/ids';
+import {ignoreProgress, type ProgressReporter} from '../../utils/progress';
 import {createNameKey} from '../../utils/text';
 import {haveSameComponentWords} from '../search/componentWords';
 import {COMPONENT_KEY_COLUMNS} from '../search/itemKeys';
@@ -105,10 +106,11 @@ export async function createCatalog(
 }
 
 /** A catalog's name can say what kind of component its items are. */
-async function reclassifyItems(
+export async function reclassifyItems(
   transaction: SqlExecutor,
   catalogId: string,
   newCatalogName: string,
+  reportProgress: ProgressReporter,
 ): Promise<void> {
   const currentName = await getCatalogName(transaction, catalogId);
   if (!haveSameComponentWords(currentName, newCatalogName)) {
@@ -117,6 +119,7 @@ async function reclassifyItems(
       catalogId,
       newCatalogName,
       COMPONENT_KEY_COLUMNS,
+      reportProgress,
     );
   }
 }
@@ -125,9 +128,10 @@ export async function updateCatalog(
   transaction: SqlExecutor,
   catalogId: string,
   fields: CatalogFields,
+  reportProgress: ProgressReporter = ignoreProgress,
 ): Promise<void> {
   await assertNameIsFree(transaction, fields.name, catalogId);
-  await reclassifyItems(transaction, catalogId, fields.name);
+  await reclassifyItems(transaction, catalogId, fields.name, reportProgress);
   const row = {
     ...fields,
     id: catalogId,
@@ -140,6 +144,7 @@ export async function updateCatalog(
     ['name', 'locationLabel', 'nameKey', 'updatedAt'],
     [row],
   );
+  await reportProgress(1);
 }
 
 export function reorderCatalogs(
@@ -148,41 +153,4 @@ export function reorderCatalogs(
 ): Promise<void> {
   const rows = catalogIds.map((id, sortOrder) => ({id, sortOrder}));
   return updateRows(transaction, 'Catalog', ['sortOrder'], rows);
-}
-
-export async function deleteCatalog(
-  transaction: SqlExecutor,
-  catalogId: string,
-  targetCatalogId: string | null,
-): Promise<string[]> {
-  if (targetCatalogId === catalogId) {
-    throw new RangeError(
-      `targetCatalogId must differ from catalogId, received ${catalogId} for both`,
-    );
-  }
-  if (targetCatalogId !== null) {
-    const targetName = await getCatalogName(transaction, targetCatalogId);
-    await reclassifyItems(transaction, catalogId, targetName);
-    await transaction.execute(
-      'UPDATE Item SET catalogId = ?, updatedAt = ? WHERE catalogId = ?',
-      [targetCatalogId, new Date().toISOString(), catalogId],
-    );
-  }
-
-  const photos = await transaction.execute<{fileUri: string}>(
-    `SELECT fileUri FROM ItemPhoto
-     WHERE itemId IN (SELECT id FROM Item WHERE catalogId = ?)`,
-    [catalogId],
-  );
-  // One ordered pass is faster than a cascade from each of many items.
-  await transaction.execute(
-    `DELETE FROM StockMovement
-     WHERE itemId IN (SELECT id FROM Item WHERE catalogId = ?)`,
-    [catalogId],
-  );
-  await transaction.execute('DELETE FROM Item WHERE catalogId = ?', [
-    catalogId,
-  ]);
-  await transaction.execute('DELETE FROM Catalog WHERE id = ?', [catalogId]);
-  return photos.map(photo => photo.fileUri);
 }

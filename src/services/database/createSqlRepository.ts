@@ -1,7 +1,7 @@
 import type {InventoryRepository} from '../InventoryRepository';
+import {deleteCatalog} from './catalogDeletion';
 import {
   createCatalog,
-  deleteCatalog,
   getSummary,
   listCatalogs,
   reorderCatalogs,

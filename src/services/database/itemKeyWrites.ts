@@ -1,4 +1,5 @@
 import {splitIntoChunks} from '../../utils/collections';
+import {ignoreProgress, type ProgressReporter} from '../../utils/progress';
 import {
   createItemKeys,
   ITEM_KEY_COLUMNS,
@@ -25,14 +26,16 @@ export async function rebuildCatalogItemKeys(
   catalogId: string,
   catalogName: string,
   columns: readonly ItemKeyColumn[],
+  reportProgress: ProgressReporter,
 ): Promise<void> {
   const items = await transaction.execute<ItemText & {id: string}>(
     `SELECT id, partCode, description, storageLocation, notes
      FROM Item WHERE catalogId = ? ORDER BY sequence`,
     [catalogId],
   );
-  // Keys are created for one batch at a time, so that the screen updates in between.
-  for (const batch of splitIntoChunks(items, ROWS_PER_BATCH)) {
+  const batches = splitIntoChunks(items, ROWS_PER_BATCH);
+  for (const [batchIndex, batch] of batches.entries()) {
+    await reportProgress(batchIndex / batches.length);
     const rows = batch.map(item => ({
       id: item.id,
       ...createItemKeys(item, catalogName),
@@ -56,6 +59,7 @@ export async function rebuildOutdatedItemKeys(
       catalogId,
       name,
       ITEM_KEY_COLUMNS,
+      ignoreProgress,
     );
   }
   await transaction.execute('UPDATE ItemKeyVersion SET version = ?', [

@@ -1,4 +1,3 @@
-import {createId} from '../../utils/ids';
 import {RecordNotFoundError} from '../../models/errors';
 import type {
   Item,
@@ -6,6 +5,7 @@ import type {
   NewItemFields,
   PhotoFile,
 } from '../../models/inventory';
+import {createId} from '../../utils/ids';
 import {createItemKeys, ITEM_KEY_COLUMNS} from '../search/itemKeys';
 import {getCatalogName} from './catalogQueries';
 import {

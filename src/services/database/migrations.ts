@@ -2,6 +2,9 @@
  * Migration N is at index N - 1. The list is append-only once a version is
  * released. Each string is one statement, because the phone's driver ignores
  * any after the first.
+ *
+ * Foreign keys are deferred and bulk writes say OR ROLLBACK. A statement that
+ * can fail on its own makes SQLite copy every page it changes into memory.
  */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
@@ -22,7 +25,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE Item (
       sequence INTEGER PRIMARY KEY,
       id TEXT NOT NULL UNIQUE,
-      catalogId TEXT NOT NULL REFERENCES Catalog (id),
+      catalogId TEXT NOT NULL REFERENCES Catalog (id)
+        DEFERRABLE INITIALLY DEFERRED,
       partCode TEXT NOT NULL,
       description TEXT NOT NULL,
       storageLocation TEXT,
@@ -57,6 +61,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       itemSequence INTEGER NOT NULL,
       PRIMARY KEY (valueKey, itemSequence)
     ) STRICT, WITHOUT ROWID`,
+    `CREATE INDEX ValueByItem ON ItemValue (itemSequence)`,
 
     `CREATE TRIGGER ItemInserted AFTER INSERT ON Item BEGIN
       UPDATE Catalog SET itemCount = itemCount + 1 WHERE id = NEW.catalogId;
@@ -64,13 +69,12 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
         SELECT value, NEW.sequence FROM json_each(NEW.valueKeys);
     END`,
     `CREATE TRIGGER ItemDeleted AFTER DELETE ON Item BEGIN
-      UPDATE Catalog SET itemCount = itemCount - 1 WHERE id = OLD.catalogId;
-      DELETE FROM ItemValue WHERE itemSequence = OLD.sequence
-        AND valueKey IN (SELECT value FROM json_each(OLD.valueKeys));
+      UPDATE OR ROLLBACK Catalog SET itemCount = itemCount - 1
+        WHERE id = OLD.catalogId;
+      DELETE FROM ItemValue WHERE itemSequence = OLD.sequence;
     END`,
     `CREATE TRIGGER ItemValuesChanged AFTER UPDATE OF valueKeys ON Item BEGIN
-      DELETE FROM ItemValue WHERE itemSequence = OLD.sequence
-        AND valueKey IN (SELECT value FROM json_each(OLD.valueKeys));
+      DELETE FROM ItemValue WHERE itemSequence = OLD.sequence;
       INSERT INTO ItemValue
         SELECT value, NEW.sequence FROM json_each(NEW.valueKeys);
     END`,
@@ -81,7 +85,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
 
     `CREATE TABLE ItemPhoto (
       id TEXT PRIMARY KEY,
-      itemId TEXT NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
+      itemId TEXT NOT NULL REFERENCES Item (id) ON DELETE CASCADE
+        DEFERRABLE INITIALLY DEFERRED,
       fileUri TEXT NOT NULL UNIQUE,
       width INTEGER NOT NULL,
       height INTEGER NOT NULL,
@@ -92,7 +97,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE StockMovement (
       sequence INTEGER PRIMARY KEY,
       id TEXT NOT NULL UNIQUE,
-      itemId TEXT NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
+      itemId TEXT NOT NULL REFERENCES Item (id) ON DELETE CASCADE
+        DEFERRABLE INITIALLY DEFERRED,
       kind TEXT NOT NULL CHECK (kind IN ('initial', 'deduct', 'restock', 'set')),
       delta INTEGER NOT NULL,
       resultingQuantity INTEGER NOT NULL,

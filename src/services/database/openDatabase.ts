@@ -8,6 +8,8 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
+  // Otherwise the log keeps the size of the largest import for good.
+  'PRAGMA journal_size_limit = 4194304',
   // Android 12 and older give SQLite no writable temporary directory.
   'PRAGMA temp_store = MEMORY',
   // 32 MB holds the search index of 100,000 items; the default is 2 MB.

@@ -1,5 +1,5 @@
-import {createId} from '../../utils/ids';
 import type {ItemPhoto, PhotoFile} from '../../models/inventory';
+import {createId} from '../../utils/ids';
 import {PHOTO_COLUMNS} from './columns';
 import type {SqlExecutor} from './Database';
 import {insertRows} from './statements';

@@ -65,8 +65,6 @@ export async function importInventory(
   for (const {sqlName} of [...TABLES].reverse()) {
     await transaction.execute(`DELETE FROM ${sqlName}`);
   }
-  // A reordered backup can list movements and photos before their items.
-  await transaction.execute('PRAGMA defer_foreign_keys = ON');
 
   const catalogNames = new Map<string, string>();
   await source.readBatches(({table, records}) => {

@@ -9,6 +9,8 @@ export function createPlaceholders(count: number): string {
   return new Array(count).fill('?').join(', ');
 }
 
+// OR ROLLBACK saves memory and time; migrations.ts has the reason.
+
 /** Executes one statement for each batch. `createSql` receives its VALUES clause. */
 async function executeBatches<Column extends string>(
   executor: SqlExecutor,
@@ -36,7 +38,7 @@ export function insertRows<Column extends string>(
     columns,
     rows,
     valuesClause =>
-      `INSERT INTO ${table} (${columns.join(', ')}) ${valuesClause}`,
+      `INSERT OR ROLLBACK INTO ${table} (${columns.join(', ')}) ${valuesClause}`,
   );
 }
 
@@ -54,7 +56,7 @@ export function updateRows<Column extends string>(
     rows,
     valuesClause =>
       `WITH changed (id, ${columns.join(', ')}) AS (${valuesClause})
-       UPDATE ${table} SET ${assignments.join(', ')}
+       UPDATE OR ROLLBACK ${table} SET ${assignments.join(', ')}
        FROM changed WHERE ${table}.id = changed.id`,
   );
 }

@@ -1,4 +1,3 @@
-import {createId} from '../../utils/ids';
 import {RecordNotFoundError} from '../../models/errors';
 import type {
   StockAdjustment,
@@ -8,6 +7,7 @@ import type {
 } from '../../models/inventory';
 import {LIMITS} from '../../models/limits';
 import {calculateQuantity} from '../../models/stock';
+import {createId} from '../../utils/ids';
 import {MOVEMENT_COLUMNS, NEW_MOVEMENT_COLUMNS} from './columns';
 import type {SqlExecutor} from './Database';
 import {insertRows, updateRows} from './statements';

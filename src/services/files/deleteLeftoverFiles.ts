@@ -4,7 +4,7 @@ import {deleteUnreferencedPhotos} from '../photos/deleteUnreferencedPhotos';
 import {discardFiles} from './fileOperations';
 import {getSharedDirectory} from './sharedFiles';
 
-/** Deletes what an earlier launch left behind. Runs once, after Home renders. */
+/** Deletes temporary and unreferenced files. Home must be the only open screen. */
 export async function deleteLeftoverFiles(services: Services): Promise<void> {
   const {fileSystem, imagePicker} = services;
   const temporaryFiles = [

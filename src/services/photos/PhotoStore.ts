@@ -1,5 +1,5 @@
-import {createId} from '../../utils/ids';
 import type {FileInfo, FileSystem} from '../../platform/adapters';
+import {createId} from '../../utils/ids';
 import {discardFiles} from '../files/fileOperations';
 
 const PHOTO_DIRECTORY_NAME = 'photos';

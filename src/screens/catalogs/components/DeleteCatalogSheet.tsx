@@ -5,9 +5,10 @@ import {SegmentedControl} from '../../../components/Choices';
 import {Field} from '../../../components/Field';
 import {ErrorNotice} from '../../../components/Notice';
 import {OptionList} from '../../../components/OptionList';
+import {ProgressCard} from '../../../components/ProgressCard';
 import {Sheet} from '../../../components/Sheet';
 import {useServices} from '../../../context/ServicesContext';
-import {useWrite} from '../../../hooks/useWrite';
+import {useLongWrite} from '../../../hooks/useWrite';
 import type {CountedCatalog} from '../../../models/inventory';
 import {deleteCatalog} from '../../../services/inventoryWrites';
 
@@ -28,8 +29,14 @@ export function DeleteCatalogSheet({
   const canMove = count > 0 && otherCatalogs.length > 0;
   const [movesItems, setMovesItems] = useState(canMove);
   const [targetId, setTargetId] = useState(otherCatalogs[0]?.id);
-  const deletion = useWrite(
-    () => deleteCatalog(services, catalog.id, movesItems ? targetId : null),
+  const deletion = useLongWrite(
+    (_: void, reportProgress) =>
+      deleteCatalog(
+        services,
+        catalog.id,
+        movesItems ? targetId : null,
+        reportProgress,
+      ),
     onClose,
   );
 
@@ -46,34 +53,45 @@ export function DeleteCatalogSheet({
         onPress: deletion.run,
       }}
       onClose={onClose}>
-      <ErrorNotice error={deletion.error} onRetry={deletion.retry} />
-      {canMove && (
-        <SegmentedControl
-          label={t('catalogs.itemsChoice')}
-          options={[
-            {value: true, label: t('catalogs.moveItems')},
-            {value: false, label: t('catalogs.deleteItems')},
-          ]}
-          selected={movesItems}
-          onSelect={setMovesItems}
+      {deletion.isProgressVisible ? (
+        <ProgressCard
+          label={t(
+            movesItems ? 'catalogs.movingItems' : 'catalogs.deletingItems',
+          )}
+          progress={deletion.progress}
         />
-      )}
-      {movesItems ? (
-        <Field label={t('catalogs.moveTo')}>
-          <OptionList
-            label={t('catalogs.moveTo')}
-            options={otherCatalogs.map(({id, name}) => ({
-              value: id,
-              label: name,
-            }))}
-            selected={targetId}
-            onSelect={setTargetId}
-          />
-        </Field>
       ) : (
-        <AppText color="secondaryText">
-          {t('catalogs.deleteWarning', {count})}
-        </AppText>
+        <>
+          <ErrorNotice error={deletion.error} onRetry={deletion.retry} />
+          {canMove && (
+            <SegmentedControl
+              label={t('catalogs.itemsChoice')}
+              options={[
+                {value: true, label: t('catalogs.moveItems')},
+                {value: false, label: t('catalogs.deleteItems')},
+              ]}
+              selected={movesItems}
+              onSelect={setMovesItems}
+            />
+          )}
+          {movesItems ? (
+            <Field label={t('catalogs.moveTo')}>
+              <OptionList
+                label={t('catalogs.moveTo')}
+                options={otherCatalogs.map(({id, name}) => ({
+                  value: id,
+                  label: name,
+                }))}
+                selected={targetId}
+                onSelect={setTargetId}
+              />
+            </Field>
+          ) : (
+            <AppText color="secondaryText">
+              {t('catalogs.deleteWarning', {count})}
+            </AppText>
+          )}
+        </>
       )}
     </Sheet>
   );

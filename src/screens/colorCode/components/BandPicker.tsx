@@ -32,7 +32,7 @@ export function BandPicker({
   function formatMeaning(meaning: number): string {
     switch (role) {
       case 'multiplier':
-        return `×${meaning < 1 ? formatNumber(meaning) : formatValue(meaning, '').trim()}`;
+        return `×${meaning < 1 ? formatNumber(meaning) : formatValue(meaning, '').replace(' ', '')}`;
       case 'tolerance':
         return `±${formatNumber(meaning)}%`;
       case 'tempCoefficient':

@@ -14,7 +14,7 @@ import {QueryContent} from '../../../components/QueryContent';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {ItemRow} from '../../../components/stock/ItemRow';
 import {SwipeActions} from '../../../components/SwipeActions';
-import {useCatalogItems} from '../../../hooks/inventoryQueries';
+import {loadNextPage, useCatalogItems} from '../../../hooks/inventoryQueries';
 import {useLayout} from '../../../hooks/useLayout';
 import type {
   CountedCatalog,
@@ -108,9 +108,7 @@ export function CatalogItems({
           data={items}
           keyExtractor={item => item.id}
           renderItem={renderItem}
-          onEndReached={() =>
-            query.hasNextPage && !query.isFetching && query.fetchNextPage()
-          }
+          onEndReached={() => loadNextPage(query)}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={header}

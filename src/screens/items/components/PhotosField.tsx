@@ -47,28 +47,30 @@ export function PhotosField({
 
   // Errors are inline: on iOS, a modal opened right after a picker can freeze.
   function renderError(): ReactElement {
-    if (
-      picking.error instanceof CameraPermissionError &&
-      !openingSettings.error
-    ) {
+    if (!(picking.error instanceof CameraPermissionError)) {
+      return <ErrorNotice error={picking.error} onRetry={picking.retry} />;
+    }
+    if (openingSettings.error) {
       return (
-        <Notice
-          tone="warning"
-          title={t('photos.deniedTitle')}
-          message={t('photos.deniedMessage')}>
-          <Button
-            icon="cog-outline"
-            label={t('photos.openSettings')}
-            onPress={openingSettings.run}
-          />
-        </Notice>
+        <ErrorNotice
+          error={openingSettings.error}
+          onRetry={openingSettings.retry}
+        />
       );
     }
-    const {error, retry} =
-      picking.error instanceof CameraPermissionError
-        ? openingSettings
-        : picking;
-    return <ErrorNotice error={error} onRetry={retry} />;
+    return (
+      <Notice
+        tone="warning"
+        title={t('photos.deniedTitle')}
+        message={t('photos.deniedMessage')}>
+        {' '}
+        <Button
+          icon="cog-outline"
+          label={t('photos.openSettings')}
+          onPress={openingSettings.run}
+        />{' '}
+      </Notice>
+    );
   }
 
   return (

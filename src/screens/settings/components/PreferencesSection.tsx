@@ -6,8 +6,8 @@ import {ErrorNotice} from '../../../components/Notice';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {useServices} from '../../../context/ServicesContext';
 import {useAppSelector} from '../../../features/store';
-import {useFormat} from '../../../hooks/useFormat';
 import {useAction} from '../../../hooks/useAction';
+import {useFormat} from '../../../hooks/useFormat';
 import {LANGUAGES, type Language} from '../../../models/settings';
 import {ThresholdSheet} from './ThresholdSheet';
 

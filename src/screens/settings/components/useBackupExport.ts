@@ -2,8 +2,8 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useServices} from '../../../context/ServicesContext';
 import {QUERY_KEYS, refreshQueries} from '../../../hooks/queryClient';
-import {useLongTask, type LongTask} from '../../../hooks/useLongTask';
 import {useAction, type Action} from '../../../hooks/useAction';
+import {useLongTask, type LongTask} from '../../../hooks/useLongTask';
 import {
   exportBackup,
   type ExportResult,
