@@ -83,7 +83,7 @@ export const INVENTORY_SCENES: Scene[] = [
   }),
   defineScene(
     'catalog-delete-progress',
-    'sample=10000&fail=slowDeletion',
+    'sample=20000&fail=slowDeletion',
     async (app, t) => {
       await openCatalogDeletion(app, 'Resistors');
       await app.press(t('catalogs.moveAndDelete'));

@@ -142,7 +142,6 @@ const styles = StyleSheet.create({
   },
   name: {
     flexGrow: 1,
-    flexBasis: 112,
     paddingLeft: 12,
     paddingVertical: 10,
   },
