@@ -83,6 +83,20 @@ test('accepts a damaged document only if JSON.parse does', () => {
   );
 });
 
+test('reads a long array whose strings hold braces and accents', () => {
+  const records = Array.from({length: 10_000}, (_, index) => ({
+    index,
+    text: '}é'.repeat(index % 9),
+  }));
+
+  const members = splitDocument(
+    Buffer.from(JSON.stringify({records})),
+    200_000,
+  );
+
+  expect(members).toEqual({records});
+});
+
 test('skips a byte order mark that spans chunks', () => {
   expect(splitDocument(Buffer.from('\ufeff{"a":[1]}'), 1)).toEqual({a: [1]});
 });
