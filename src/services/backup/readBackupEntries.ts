@@ -1,6 +1,5 @@
 import {BACKUP_LIMITS, BackupFileError} from '../../models/backup';
 import type {FileSystem} from '../../platform/adapters';
-
 import type {ProgressReporter} from '../../utils/progress';
 import {getExistingFileSize, readFileChunks} from '../files/fileOperations';
 import {RecordSplitter, type JsonEntry} from './RecordSplitter';
