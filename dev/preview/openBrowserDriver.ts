@@ -17,16 +17,21 @@ export async function openBrowserDriver(
     await initSqlJs({locateFile: () => wasmUrl}),
     storedBytes,
   );
-  let hasChanges = false;
+
+  /** Exporting reopens the connection, which restarts this count. */
+  async function hasUnstoredChanges(): Promise<boolean> {
+    const [{changeCount}] = await memoryDriver.execute<{changeCount: number}>(
+      'SELECT total_changes() AS changeCount',
+    );
+    return changeCount > 0;
+  }
 
   async function execute<Row>(
     sql: string,
     parameters?: SqlValue[],
   ): Promise<Row[]> {
     const rows = await memoryDriver.execute<Row>(sql, parameters);
-    hasChanges ||= /^\s*(INSERT|UPDATE|DELETE)/.test(sql);
-    if (store && sql === 'COMMIT' && hasChanges) {
-      hasChanges = false;
+    if (store && sql === 'COMMIT' && (await hasUnstoredChanges())) {
       await set(STORAGE_KEY, memoryDriver.exportBytes(), store);
     }
     return rows;

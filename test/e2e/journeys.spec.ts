@@ -115,6 +115,19 @@ test('dragging a handle reorders the catalogs', async ({app, page}) => {
   await expect(app.findControl('Move Analog ICs up')).toBeDisabled();
 });
 
+test('a renamed catalog is kept over a reload', async ({app, page}) => {
+  await page.goto('/?sample');
+  await app.press('Catalogs,', 'Reorder', 'Rename Connectors');
+  await app.fill('Name', 'Headers');
+  await app.press('Save');
+  await app.findControl('Rename Headers').waitFor();
+
+  await page.reload();
+  await app.press('Catalogs,');
+
+  await expect(app.findControl('Headers')).toBeVisible();
+});
+
 test('swiping a row reveals Edit', async ({app, page}) => {
   await page.goto('/?sample');
   await app.press('Catalogs,', 'Analog ICs');
