@@ -74,6 +74,15 @@ module.exports = {
         'react-native/no-color-literals': 'error',
         'react-native/no-unused-styles': 'error',
         'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+            message:
+              'React Native rejects a space outside Text. Inside Text, put it in the string.',
+          },
+        ],
         'no-restricted-properties': [
           'error',
           {property: 'toSorted'},

@@ -63,12 +63,11 @@ export function PhotosField({
         tone="warning"
         title={t('photos.deniedTitle')}
         message={t('photos.deniedMessage')}>
-        {' '}
         <Button
           icon="cog-outline"
           label={t('photos.openSettings')}
           onPress={openingSettings.run}
-        />{' '}
+        />
       </Notice>
     );
   }
