@@ -9,6 +9,7 @@ const SLOW_CALL_MS = 30_000;
 const INVENTORY_READ = /^\s*SELECT[^]*\b(itemCount|Item)\b/;
 const INVENTORY_WRITE =
   /^(INSERT|WITH|UPDATE|DELETE)\b[^]*?\b(Catalog|Item|StockMovement)\b/;
+const CATALOG_CHANGE = /^DELETE FROM Catalog WHERE|^WITH[^]* Catalog SET/;
 
 function waitForSlowCall(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, SLOW_CALL_MS));
@@ -61,12 +62,8 @@ export function injectFaults(
       return interceptSql(adapters, INVENTORY_READ, waitForSlowCall);
     case 'slowWrite':
       return interceptSql(adapters, INVENTORY_WRITE, waitForSlowCall);
-    case 'slowDeletion':
-      return interceptSql(
-        adapters,
-        /^DELETE FROM Catalog WHERE/,
-        waitForSlowCall,
-      );
+    case 'slowCatalog':
+      return interceptSql(adapters, CATALOG_CHANGE, waitForSlowCall);
     case 'permission':
       return {
         ...adapters,

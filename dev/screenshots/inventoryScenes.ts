@@ -83,11 +83,25 @@ export const INVENTORY_SCENES: Scene[] = [
   }),
   defineScene(
     'catalog-delete-progress',
-    'sample=20000&fail=slowDeletion',
+    'sample=20000&fail=slowCatalog',
     async (app, t) => {
       await openCatalogDeletion(app, 'Resistors');
       await app.press(t('catalogs.moveAndDelete'));
       await app.waitForText(t('catalogs.movingItems'));
+    },
+  ),
+  defineScene(
+    'catalog-form-progress',
+    'sample=20000&fail=slowCatalog',
+    async (app, t) => {
+      await openCatalogs(app);
+      await app.press(
+        t('catalogs.organize'),
+        t('catalogs.rename', {name: 'Resistors'}),
+      );
+      await app.fill(t('catalogs.name'), 'Trimmers');
+      await app.press(t('common.save'));
+      await app.waitForText(t('catalogs.updatingItems'));
     },
   ),
   defineScene('catalog-form-duplicate', 'sample', async (app, t) => {

@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     gap: spacing.small,
-
     paddingLeft: spacing.small,
   },
   action: {

@@ -128,7 +128,6 @@ const styles = StyleSheet.create({
   text: {
     flexGrow: 1,
     flexShrink: 1,
-
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {findDropIndex} from '../../src/screens/catalogs/components/dragGeometry';
 import {createItems, createServices} from '../support/factories';
-import {failNextStatement, interceptCalls} from '../support/faults';
+import {failNextStatement, pauseCalls} from '../support/faults';
 import {
   fill,
   findControl,
@@ -122,9 +122,7 @@ test('deleting a catalog can delete its items', async () => {
 test('Cancel during a deletion keeps the catalog and its items', async () => {
   await openCatalogList('A');
   await press('Reorder', 'Delete A');
-  let resumeCalls;
-  const pause = new Promise(resolve => (resumeCalls = resolve));
-  interceptCalls(services, () => pause);
+  const resumeCalls = pauseCalls(services);
 
   await press(/^Delete$/, 'Cancel');
   resumeCalls();

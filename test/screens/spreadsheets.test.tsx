@@ -5,7 +5,7 @@ import {
   exportTables,
   readFileText,
 } from '../support/factories';
-import {failNextStatement, interceptCalls} from '../support/faults';
+import {failNextStatement, pauseCalls} from '../support/faults';
 import {
   chooseFile,
   findControl,
@@ -119,9 +119,7 @@ test('a failed import changes nothing, and Retry imports once', async () => {
 
 test('Cancel during the import changes nothing', async () => {
   await openPreview(ORDER);
-  let resumeCalls;
-  const pause = new Promise(resolve => (resumeCalls = resolve));
-  interceptCalls(services, () => pause);
+  const resumeCalls = pauseCalls(services);
 
   await press('Import 2 rows', 'Cancel');
   resumeCalls();

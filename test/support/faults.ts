@@ -38,6 +38,14 @@ export async function countCalls(services, operation) {
   return callCount;
 }
 
+/** Holds back every call until the returned function is called. */
+export function pauseCalls(services) {
+  let resumeCalls;
+  const pause = new Promise(resolve => (resumeCalls = resolve));
+  interceptCalls(services, () => pause);
+  return resumeCalls;
+}
+
 /** Fails only the call at `failingIndex`. */
 export function failCall(services, failingIndex) {
   return interceptCalls(services, callIndex => {
